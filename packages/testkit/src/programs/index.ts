@@ -1,0 +1,2 @@
+export { findChromium } from './chromium.ts';
+export { ensureProgram, type Program, type ProgramRequest } from './ensure-program.ts';
