@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { Image, Text as NativeText, StyleSheet, View, type ViewStyle } from 'react-native';
+import { roundedFamily } from '../environment/typography';
+import { Icon } from '../icons/Icon';
+import { useTheme } from '../ThemeProvider';
+import type { ColorRole } from '../themes';
+import { radius, size as sizes } from '../tokens';
+import { initialOf } from './initial';
+
+interface Props {
+  name: string;
+  uri?: string | null;
+  size?: number;
+  missed?: boolean;
+  emergency?: boolean;
+  favourite?: boolean;
+}
+
+function hash(text: string): number {
+  return [...text].reduce((sum, letter) => (sum * 31 + (letter.codePointAt(0) ?? 0)) % 65_521, 0);
+}
+
+/** Hidden from screen readers: the label of the row or tile around it says the name and the badges. */
+export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favourite }: Props): ReactElement {
+  const { colors, avatarTints } = useTheme();
+  const [brokenUri, setBrokenUri] = useState<string>();
+  const initial = initialOf(name);
+  const badgeSize = Math.max(20, Math.round(size * 0.34));
+
+  function badge(ground: ColorRole, across = badgeSize): ViewStyle[] {
+    return [
+      styles.badge,
+      {
+        width: across,
+        height: across,
+        borderWidth: size > 64 ? 3 : 2,
+        borderColor: colors.canvas,
+        backgroundColor: colors[ground],
+      },
+    ];
+  }
+
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <View style={[styles.face, { backgroundColor: avatarTints[hash(name) % avatarTints.length] }]}>
+        {initial ? (
+          <NativeText
+            allowFontScaling={false}
+            style={{ fontFamily: roundedFamily, fontSize: size * 0.44, color: colors.ink }}
+          >
+            {initial}
+          </NativeText>
+        ) : (
+          <Icon name="person" size={size / 2} />
+        )}
+        {uri && uri !== brokenUri ? (
+          <Image source={{ uri }} onError={() => setBrokenUri(uri)} style={StyleSheet.absoluteFill} />
+        ) : null}
+      </View>
+      {missed && <View testID="missed-dot" style={[badge('accent', badgeSize * 0.85), styles.topEnd]} />}
+      {emergency && (
+        <View testID="emergency-badge" style={[badge('sos'), styles.bottomEnd]}>
+          <Icon name="shield" filled size={badgeSize * 0.5} color="onSos" />
+        </View>
+      )}
+      {favourite && (
+        <View testID="favourite-badge" style={[badge('surface'), styles.bottomStart]}>
+          <Icon name="star" filled size={badgeSize * 0.55} color="accent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, overflow: 'hidden' },
+  badge: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  topEnd: { top: 0, end: 0 },
+  bottomEnd: { bottom: -2, end: -2 },
+  bottomStart: { bottom: -2, start: -2 },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/locale';
+import { useAnnouncement } from '../environment/announce';
+import { Icon } from '../icons/Icon';
+import type { IconName } from '../icons/paths';
+import { useTheme } from '../ThemeProvider';
+import type { ColorRole } from '../themes';
+import { radius, space } from '../tokens';
+import { type Action, Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const tones = {
+  info: { ground: 'accentSoft', icon: 'info' },
+  warning: { ground: 'urgentSoft', icon: 'warning' },
+  error: { ground: 'surface', icon: 'failed' },
+  positive: { ground: 'positiveSoft', icon: 'acknowledged' },
+  sos: { ground: 'sosSoft', icon: 'warning' },
+} as const satisfies Record<string, { ground: ColorRole; icon: IconName }>;
+
+interface Props {
+  message: string;
+  title?: string;
+  tone?: keyof typeof tones;
+  icon?: IconName;
+  action?: Action;
+  onDismiss?: () => void;
+  testID?: string;
+}
+
+export function Banner({ message, title, tone = 'info', icon, action, onDismiss, testID }: Props): ReactElement {
+  const { colors } = useTheme();
+  const pressing = tone === 'error' || tone === 'sos';
+  useAnnouncement(pressing ? message : undefined);
+  return (
+    <View
+      testID={testID}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[tones[tone].ground] },
+        tone === 'error' && { borderWidth: 1.5, borderColor: colors.ink },
+      ]}
+    >
+      <Icon name={icon ?? tones[tone].icon} />
+      <View style={styles.body}>
+        <View role={pressing ? 'alert' : 'status'} aria-live={pressing ? 'assertive' : 'polite'} style={styles.words}>
+          {title !== undefined && <Text variant="action">{title}</Text>}
+          <Text variant="label">{message}</Text>
+        </View>
+        {action && <Button {...action} size="small" variant={tone === 'error' ? 'secondary' : 'surface'} />}
+      </View>
+      {onDismiss && <IconButton icon="close" label={t('Dismiss')} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingStart: space.lg,
+    borderRadius: radius.card,
+  },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
+});

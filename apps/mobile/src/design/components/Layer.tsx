@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface Props {
+  label: string;
+  /** Escape, Android's back button or VoiceOver's escape gesture. */
+  onRequestClose?: () => void;
+  children: ReactNode;
+}
+
+/** Covers the window and holds the focus for as long as it is mounted. The newest layer is on top. */
+export function Layer({ label, onRequestClose, children }: Props): ReactElement {
+  // iOS presents one Modal at a time, so an open sheet would keep an urgent nudge off the screen.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay>
+        <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => onRequestClose?.()}
+    >
+      {children}
+    </Modal>
+  );
+}

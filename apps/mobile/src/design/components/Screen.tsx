@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { t } from '@/locale';
+import { useTheme } from '../ThemeProvider';
+import type { ColorRole } from '../themes';
+import { size, space } from '../tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** The title is someone's name. */
+  userTitle?: boolean;
+  /** Draws no header: the content must then hold a `<Text heading={1}>`. */
+  hideHeader?: boolean;
+  /** `true` goes back, or to Home when the screen was opened by a link. */
+  back?: boolean | (() => void);
+  /** Before the title, such as an avatar. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the main action or a composer. */
+  footer?: ReactNode;
+  /** `false` for content that scrolls by itself, which also gets no padding. */
+  scroll?: boolean;
+  /** Fills a wide window, where otherwise the content is one column. */
+  fullWidth?: boolean;
+  /** Of two screens side by side, one is the navigation. */
+  landmark?: 'main' | 'navigation';
+  background?: ColorRole;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  testID?: string;
+}
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({
+  title,
+  subtitle,
+  userTitle,
+  hideHeader,
+  back,
+  leading,
+  actions,
+  footer,
+  scroll = true,
+  fullWidth,
+  landmark = 'main',
+  background = 'canvas',
+  contentStyle,
+  children,
+  testID,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const column = fullWidth ? undefined : styles.column;
+  return (
+    <SafeAreaView
+      role={landmark}
+      aria-label={Platform.OS === 'web' ? title : undefined}
+      testID={testID}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {!hideHeader && (
+          <View style={[styles.header, column, Boolean(back) && styles.headerWithBack]}>
+            {back && <IconButton icon="back" label={t('Back')} onPress={back === true ? goBack : back} />}
+            {leading}
+            <View style={styles.titles}>
+              <Text
+                variant={back || leading ? 'heading' : 'title'}
+                heading={1}
+                userText={userTitle}
+                align="start"
+                numberOfLines={userTitle ? 1 : undefined}
+              >
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" color="inkMuted">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {actions}
+          </View>
+        )}
+        {scroll ? (
+          // A keyboard can scroll only what it can focus.
+          <ScrollView
+            {...(Platform.OS === 'web' && { tabIndex: 0, dataSet: { focusRing: 'inset' } })}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, column, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column, contentStyle]}>{children}</View>
+        )}
+        {Boolean(footer) && <View style={[styles.footer, column]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: space.gutter,
+    paddingEnd: space.md,
+    paddingVertical: space.sm,
+  },
+  headerWithBack: { paddingStart: space.sm },
+  titles: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
+import { direction } from '@/locale';
+import { fontStyle } from '../environment/typography';
+import { useTheme } from '../ThemeProvider';
+import type { ColorRole } from '../themes';
+import { type TextVariant, typeScale } from '../tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: 'start' | 'center' | 'end';
+  strong?: boolean;
+  /** Figures of equal width, for timers. */
+  tabular?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2 | 3;
+  /** Written by a user, so it takes its direction from its own letters. */
+  userText?: boolean;
+}
+
+// A phone swaps left and right by itself in a right-to-left layout; a browser does not.
+const swapped = Platform.OS === 'web' && direction === 'rtl';
+const alignments = { start: swapped ? 'right' : 'left', center: 'center', end: swapped ? 'left' : 'right' } as const;
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  align,
+  strong,
+  tabular,
+  heading,
+  userText,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const look: TextStyle = { ...fontStyle(variant), color: useTheme().colors[color] };
+  if (align || !userText) look.textAlign = alignments[align ?? 'start'];
+  if (strong && typeScale[variant].face === 'system') look.fontWeight = '600';
+  if (tabular) look.fontVariant = ['tabular-nums'];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(Platform.OS === 'web' && !userText && { dir: direction })}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[{ maxWidth: '100%' }, look, style]}
+    />
+  );
+}

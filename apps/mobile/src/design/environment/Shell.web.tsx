@@ -1,0 +1,42 @@
+import './page.css';
+import { Toaster } from 'burnt/web';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { View } from 'react-native';
+import { direction, t } from '@/locale';
+import type { Theme } from '../themes';
+import { radius } from '../tokens';
+import { useRoundedFace } from './font';
+
+export function Shell({ theme, children }: { theme: Theme; children: ReactNode }): ReactElement {
+  // A browser swaps the font in when it arrives, so nothing waits for it.
+  useRoundedFace();
+  const { colors, scheme, shadow } = theme;
+  useLayoutEffect(() => {
+    const { style } = document.documentElement;
+    style.setProperty('--canvas', colors.canvas);
+    style.setProperty('--ink', colors.ink);
+    style.setProperty('--accent', colors.accent);
+    style.colorScheme = scheme;
+    document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.canvas);
+  }, [colors, scheme]);
+  const toastStyle = {
+    background: colors.ink,
+    color: colors.canvas,
+    border: 'none',
+    borderRadius: radius.card,
+    boxShadow: shadow,
+    fontSize: '0.9375rem',
+  };
+  return (
+    // react-native-web resolves start and end from the nearest `dir`, not from the document.
+    <View {...{ dir: direction }} style={{ flex: 1, backgroundColor: colors.canvas }}>
+      {children}
+      <Toaster
+        position="top-center"
+        dir={direction}
+        containerAriaLabel={t('Notices')}
+        toastOptions={{ style: toastStyle }}
+      />
+    </View>
+  );
+}
