@@ -1,8 +1,9 @@
-import { defineConfig } from 'vitest/config';
+import { availableParallelism } from 'node:os';
+import { defineConfig, type TestUserConfig } from 'vitest/config';
 
 const exclude = ['**/node_modules/**', '**/dist/**'];
 // Limits only catch a hang: a loaded 2-core machine must never reach them.
-const timeouts = (testTimeout: number) => ({
+const timeouts = (testTimeout: number): TestUserConfig => ({
   testTimeout,
   hookTimeout: testTimeout,
   expect: { poll: { timeout: 30_000 } },
@@ -11,6 +12,8 @@ const timeouts = (testTimeout: number) => ({
 export default defineConfig({
   test: {
     globalSetup: ['./packages/testkit/src/postgres/global-setup.ts'],
+    // Tests spend much of their time waiting on sockets and processes, so two cores carry two workers.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     teardownTimeout: 60_000,
     projects: [
       {

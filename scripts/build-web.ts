@@ -1,0 +1,3 @@
+import { ensureWebBuild } from './setup/web-build.ts';
+
+await ensureWebBuild();
