@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, rm, writeFile } from 'node:fs/promises';
 import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { PrivatePostgresError } from './errors.ts';
@@ -30,7 +30,7 @@ export async function installFromConda({ spec, prefix, onProgress }: CondaReques
   if (isInstalled(prefix)) return true;
   const [tool] = ['micromamba', 'mamba', 'conda'].flatMap(searchPath);
   if (!tool) return false;
-  await mkdir(dirname(prefix), { recursive: true });
+  if (await mkdir(dirname(prefix), { recursive: true })) await chmod(dirname(prefix), 0o755);
   await withLock(`${prefix}.lock`, async () => {
     if (isInstalled(prefix)) return;
     onProgress(`Fetching ${spec} from conda-forge into ${prefix}. This happens once.`);
@@ -38,7 +38,9 @@ export async function installFromConda({ spec, prefix, onProgress }: CondaReques
     try {
       await rm(prefix, { recursive: true, force: true });
       const create = ['create', '-q', '-y', '-p', prefix, '--override-channels', '-c', 'conda-forge', spec];
-      await promisify(execFile)(tool, create, { maxBuffer: Number.POSITIVE_INFINITY });
+      // Whatever the caller's umask, another account may have to run these programs.
+      const args = ['-c', 'umask 022; exec "$@"', 'sh', tool, ...create];
+      await promisify(execFile)('/bin/sh', args, { maxBuffer: Number.POSITIVE_INFINITY });
       await writeFile(join(prefix, '.complete'), '');
     } catch (error) {
       throw new PrivatePostgresError('not_installed', `Could not fetch ${spec}. ${(error as Error).message}`);
