@@ -1,0 +1,13 @@
+import { errorBody, isPagerError } from '@nudge/protocol';
+import { formatSpan, t, t as translateProtocolSentence } from '@/locale';
+
+/** A sentence for a PagerError, an ErrorBody or anything else that was thrown. */
+export function errorMessage(error: unknown): string {
+  const body = isPagerError(error) ? error.body : error instanceof Error ? undefined : errorBody.safeParse(error).data;
+  if (!body) return t('Something went wrong. Try again.');
+  if (body.code === 'rate_limited' && body.retryAfterMs) {
+    return t('That was too many in a short time. Try again in {{wait}}.', { wait: formatSpan(body.retryAfterMs) });
+  }
+  // The protocol's English sentences are keys in the catalogues, like the app's own.
+  return translateProtocolSentence(body.message);
+}
