@@ -27,5 +27,5 @@ const stickerLabels: Record<StickerId, string> = {
 };
 
 export function stickerLabel(id: string): string {
-  return isStickerId(id) ? stickerLabels[id] : t('A sticker from a newer version');
+  return isStickerId(id) ? stickerLabels[id] : t('New sticker');
 }

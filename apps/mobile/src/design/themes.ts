@@ -35,6 +35,8 @@ export interface Theme {
   avatarTints: readonly string[];
   /** The door that mascots knock on. */
   door: { leaf: string; panel: string };
+  /** Behind the owl on the app's icon. */
+  iconGround: string;
 }
 
 const everyTheme = {
@@ -77,7 +79,8 @@ export const themes: Record<ThemeName, Theme> = {
     },
     shadow: '0 4px 18px #7A4A201A',
     avatarTints: ['#FFCFA3', '#F3C4E0', '#CFE5B5', '#BFDFF0', '#FBE193', '#DBCDF7', '#FFC2B8'],
-    door: { leaf: '#B565A3', panel: '#9C4F8B' },
+    door: { leaf: '#B0568F', panel: '#963F78' },
+    iconGround: '#FFC58F',
   },
   ocean: {
     name: 'ocean',
@@ -95,7 +98,8 @@ export const themes: Record<ThemeName, Theme> = {
     },
     shadow: '0 4px 18px #0A4A5C1A',
     avatarTints: ['#A9DFE8', '#B9D2F7', '#B4E8D0', '#F5E2B5', '#FBCDBF', '#D3CEF5', '#D5E9AE'],
-    door: { leaf: '#35A2B8', panel: '#1E879F' },
+    door: { leaf: '#1F8FA8', panel: '#12768E' },
+    iconGround: '#3DB3C7',
   },
   night: {
     name: 'night',
@@ -120,7 +124,8 @@ export const themes: Record<ThemeName, Theme> = {
     },
     shadow: '0 4px 18px #00000047',
     avatarTints: ['#54499E', '#7A3F74', '#23616B', '#33579A', '#7A4E35', '#35634A', '#83405A'],
-    door: { leaf: '#8174DB', panel: '#6A5DC4' },
+    door: { leaf: '#5A54B4', panel: '#47429A' },
+    iconGround: '#23224D',
   },
   mono: {
     name: 'mono',
@@ -140,6 +145,7 @@ export const themes: Record<ThemeName, Theme> = {
     },
     shadow: '0 4px 18px #17171614',
     avatarTints: ['#E0DED8', '#D2D0C9', '#C4C2BB'],
-    door: { leaf: '#8D8B85', panel: '#75736E' },
+    door: { leaf: '#77756F', panel: '#605E59' },
+    iconGround: '#F6F5F2',
   },
 };

@@ -1,12 +1,4 @@
-function circle(x: number, y: number, r: number): string {
-  return `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
-}
-
-function box(x: number, y: number, width: number, height: number, r: number): string {
-  const arc = `a${r} ${r} 0 0 1`;
-  const [across, down] = [width - 2 * r, height - 2 * r];
-  return `M${x + r} ${y}h${across}${arc} ${r} ${r}v${down}${arc} ${-r} ${r}h${-across}${arc} ${-r} ${-r}v${-down}${arc} ${r} ${-r}z`;
-}
+import { box, circle } from '../art/geometry';
 
 const dot = (x: number, y: number): string => circle(x, y, 0.25);
 const ring = circle(12, 12, 9);
