@@ -1,0 +1,11 @@
+/** A camera, microphone or file failure whose message is a translated sentence for the person. */
+export class DeviceError extends Error {
+  /** The phone's settings can put it right. */
+  readonly fixInSettings: boolean;
+
+  constructor(sentence: string, fixInSettings = false) {
+    super(sentence);
+    this.name = 'DeviceError';
+    this.fixInSettings = fixInSettings;
+  }
+}

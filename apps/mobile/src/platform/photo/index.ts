@@ -1,0 +1,2 @@
+export { hasCamera, pickPhoto, watchPastedPhotos } from './pick';
+export { avatarPhoto, nudgePhoto, type Photo, type PhotoShape, type PhotoSource } from './shape';

@@ -1,0 +1,2 @@
+export { startRecording } from './record';
+export type { Recorder, Recording } from './recorder';
