@@ -29,8 +29,8 @@ function peekingOwl(theme: Theme): Shape[] {
   const pen = theme.scheme === 'dark' ? paint.gold : paint.ink;
   return [
     patch(circle(84, 128, 104), paint.white, theme.scheme === 'dark' ? 0.07 : 0.25),
-    place([-33, 18], [turn(9, FEET, figure(owl, { mood: 'awake' }))], 0, 1.02),
-    place([150, 62], [line('M6-12a14 14 0 0 1 0 24M14-23a28 28 0 0 1 0 46', 6, pen)], -35),
+    place([-24, 22], [turn(9, FEET, figure(owl, { mood: 'awake' }))], 0, 1.02),
+    place([154, 52], [line('M6-12a14 14 0 0 1 0 24M14-23a28 28 0 0 1 0 46', 6, pen)], -35),
   ];
 }
 
@@ -90,6 +90,6 @@ export const pictures: Picture[] = [
   ...Object.entries(characters).map(([kind, character]) => ({
     path: `mascots/${kind}.png`,
     pixels: 512,
-    content: markup(figure(character, { mood: 'awake' }, [character.restingArm, -42])),
+    content: markup([scaled(0.95, figure(character, { mood: 'awake' }, [character.restingArm, -42]))]),
   })),
 ];

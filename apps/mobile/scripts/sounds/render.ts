@@ -2,7 +2,7 @@ import type { Score } from './scores';
 
 /** 1 dB of headroom, for the peaks that resampling adds. */
 const PEAK = 10 ** (-1 / 20);
-const DRIVE = 1.8;
+const DRIVE = 2.1;
 
 /** A note that outlasts the score wraps to its start, so a loop has no seam. */
 export function render({ milliseconds, notes }: Score, rate: number): Float64Array {

@@ -62,8 +62,8 @@ const BEAT = 120;
 export const urgentRing: Score = {
   milliseconds: PHRASES.length * cycle,
   notes: PHRASES.flatMap((phrase, index): Note[] => [
-    ...taps.map((tap): Note => [index * cycle + tap, wood(760), 1.5]),
-    ...phrase.map((pitch, beat): Note => [index * cycle + second + (beat + 2) * BEAT, chime(pitch), 0.8]),
+    ...taps.map((tap): Note => [index * cycle + tap, wood(760), 1.2]),
+    ...phrase.map((pitch, beat): Note => [index * cycle + second + (beat + 2) * BEAT, chime(pitch), 1.2]),
   ]),
 };
 

@@ -1,4 +1,6 @@
-export type ThemeName = 'sunrise' | 'ocean' | 'night' | 'mono';
+import type { Theme as ThemeName } from '@nudge/protocol';
+
+export type { ThemeName };
 
 export type ColorRole =
   | 'canvas'

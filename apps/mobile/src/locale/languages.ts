@@ -1,4 +1,4 @@
 import type { Catalogues } from './translator';
 
-/** English needs no entry: its sentences are the keys. */
+/** Kept up by `npm run translate`. English needs no entry: its sentences are the keys. */
 export const catalogues: Catalogues = {};

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { t } from '@/locale';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/paths';
 import { useTheme } from '../ThemeProvider';
@@ -38,7 +37,7 @@ export function IconButton({
   return (
     <Touchable
       {...rest}
-      label={badge > 0 ? `${label}${t(', {{number}}', { number: badge })}` : label}
+      label={badge > 0 ? `${label}, ${badge}` : label}
       feedback={ground ? 'shrink' : 'tint'}
       style={[styles.button, { width: size, height: size }, ground && { backgroundColor: colors[ground] }, style]}
     >

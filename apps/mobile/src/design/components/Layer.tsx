@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface Props {
@@ -11,6 +11,10 @@ interface Props {
 
 /** Covers the window and holds the focus for as long as it is mounted. The newest layer is on top. */
 export function Layer({ label, onRequestClose, children }: Props): ReactElement {
+  useLayoutEffect(() => {
+    // An open keyboard would hide the layer's main button.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   // iOS presents one Modal at a time, so an open sheet would keep an urgent nudge off the screen.
   if (Platform.OS === 'ios') {
     return (
@@ -29,7 +33,10 @@ export function Layer({ label, onRequestClose, children }: Props): ReactElement 
       aria-label={label}
       onRequestClose={() => onRequestClose?.()}
     >
-      {children}
+      {/* Takes the first focus, so that someone who was typing does not press a button with their next space. */}
+      <View {...(Platform.OS === 'web' && { tabIndex: -1 })} style={{ flex: 1 }}>
+        {children}
+      </View>
     </Modal>
   );
 }

@@ -4,8 +4,10 @@ import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { direction, t } from '@/locale';
 import type { Theme } from '../themes';
-import { radius } from '../tokens';
+import { radius, space } from '../tokens';
 import { useRoundedFace } from './font';
+
+const BELOW_HEADER = { top: 68 };
 
 export function Shell({ theme, children }: { theme: Theme; children: ReactNode }): ReactElement {
   // A browser swaps the font in when it arrives, so nothing waits for it.
@@ -26,13 +28,18 @@ export function Shell({ theme, children }: { theme: Theme; children: ReactNode }
     borderRadius: radius.card,
     boxShadow: shadow,
     fontSize: '0.9375rem',
-  };
+    gap: space.md,
+    // A toast must never take a tap that was meant for the screen under it.
+    pointerEvents: 'none',
+  } as const;
   return (
     // react-native-web resolves start and end from the nearest `dir`, not from the document.
     <View {...{ dir: direction }} style={{ flex: 1, backgroundColor: colors.canvas }}>
       {children}
       <Toaster
         position="top-center"
+        offset={BELOW_HEADER}
+        mobileOffset={BELOW_HEADER}
         dir={direction}
         containerAriaLabel={t('Notices')}
         toastOptions={{ style: toastStyle }}

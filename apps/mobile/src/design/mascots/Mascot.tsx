@@ -7,7 +7,7 @@ import { useReducedMotion } from '../environment/motion';
 import { useTheme } from '../ThemeProvider';
 import { FEET, leftArm, rightArm } from './character';
 import { characters } from './characters';
-import { keyframes, type MascotPose, play, poseLength, stillMoment, type Track } from './choreography';
+import { fadeIn, keyframes, type MascotPose, play, poseLength, stillMoment, type Track } from './choreography';
 import { AT_DOOR, atDoor, doorway, ripple } from './door';
 import type { MascotKind } from './knock';
 
@@ -45,12 +45,12 @@ const Scene = memo(function Scene({
   const doorColors = useTheme().door;
   const character = characters[kind];
   const [clock] = useState(() => new Animated.Value(still ? stillMoment(pose) : 0));
+  const [opacity] = useState(() => new Animated.Value(still && pose !== 'idle' ? 0 : 1));
   useEffect(() => {
-    if (still) return;
-    const animation = play(clock, pose);
+    const animation = still ? fadeIn(opacity) : play(clock, pose);
     animation.start();
     return () => animation.stop();
-  }, [clock, pose, still]);
+  }, [clock, opacity, pose, still]);
 
   const layers = useMemo(() => {
     const turned = pose.startsWith('knock');
@@ -105,6 +105,7 @@ const Scene = memo(function Scene({
       )}
       <Animated.View
         style={{
+          opacity,
           width: figureSize,
           height: figureSize,
           transformOrigin: origin(FEET),

@@ -103,7 +103,7 @@ export function keyframes({ knock, restingArm }: Character, pose: MascotPose): R
       [first, 1],
       [second - 1, 0],
       [second, 1],
-      [second + 120, 1],
+      [second + 140, 1],
       [second + 340, 0],
     ],
   };
@@ -115,7 +115,7 @@ export function poseLength(pose: MascotPose): number {
 
 /** The moment shown when motion is reduced. */
 export function stillMoment(pose: MascotPose): number {
-  return { idle: 0, hop: HOP, knock: second + 40, 'knock-loop': second + 40 }[pose];
+  return { idle: 0, hop: HOP, knock: second + 132, 'knock-loop': second + 132 }[pose];
 }
 
 /** Runs `clock` through the pose, in milliseconds. */
@@ -130,4 +130,8 @@ export function play(clock: Animated.Value, pose: MascotPose): Animated.Composit
     useNativeDriver: nativeDriver,
   });
   return looping ? Animated.loop(run) : run;
+}
+
+export function fadeIn(opacity: Animated.Value): Animated.CompositeAnimation {
+  return Animated.timing(opacity, { toValue: 1, duration: 200, useNativeDriver: nativeDriver });
 }

@@ -1,4 +1,4 @@
-export type MascotKind = 'owl' | 'cat' | 'robot' | 'duck';
+export type { Mascot as MascotKind } from '@nudge/protocol';
 
 /** Milliseconds from the start of a knock. Animation, sounds and haptics all keep to it. */
 export const knockTiming = {

@@ -27,7 +27,7 @@ function face({ mood, atDoor }: Look): Shape[] {
 
 export const robot: Character = {
   body: [
-    line('M100 40V24'),
+    ...tube('M100 40V24', 2.5, joint),
     solid(circle(100, 17, 8.5), paint.gold),
     patch(circle(102.5, 14.5, 2.5), paint.white),
     ...pair([solid(box(29, 66, 20, 32, 9), paint.orange), solid('M68 189c0-22 28-22 28 0z', joint)]),
