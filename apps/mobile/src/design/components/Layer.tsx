@@ -34,9 +34,8 @@ export function Layer({ label, onRequestClose, children }: Props): ReactElement 
       onRequestClose={() => onRequestClose?.()}
     >
       {/* Takes the first focus, so that someone who was typing does not press a button with their next space. */}
-      <View {...(Platform.OS === 'web' && { tabIndex: -1 })} style={{ flex: 1 }}>
-        {children}
-      </View>
+      {Platform.OS === 'web' && <View tabIndex={-1} />}
+      {children}
     </Modal>
   );
 }

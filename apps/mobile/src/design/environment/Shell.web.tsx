@@ -1,6 +1,7 @@
 import './page.css';
 import { Toaster } from 'burnt/web';
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 import { direction, t } from '@/locale';
 import type { Theme } from '../themes';
@@ -36,14 +37,18 @@ export function Shell({ theme, children }: { theme: Theme; children: ReactNode }
     // react-native-web resolves start and end from the nearest `dir`, not from the document.
     <View {...{ dir: direction }} style={{ flex: 1, backgroundColor: colors.canvas }}>
       {children}
-      <Toaster
-        position="top-center"
-        offset={BELOW_HEADER}
-        mobileOffset={BELOW_HEADER}
-        dir={direction}
-        containerAriaLabel={t('Notices')}
-        toastOptions={{ style: toastStyle }}
-      />
+      {/* In the body, so that toasts show above dialogs. */}
+      {createPortal(
+        <Toaster
+          position="top-center"
+          offset={BELOW_HEADER}
+          mobileOffset={BELOW_HEADER}
+          dir={direction}
+          containerAriaLabel={t('Notices')}
+          toastOptions={{ style: toastStyle }}
+        />,
+        document.body,
+      )}
     </View>
   );
 }
