@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MINUTE, SECOND } from '../limits.ts';
 import { beginEscalation, planSos, type SosMember } from './schedule.ts';

@@ -1,0 +1,42 @@
+import type { Ring } from '@nudge/client';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Screen, Text, useAnnouncement } from '@/design';
+import { useEngine, useEngineState } from '@/engine';
+import { formatClock, t } from '@/locale';
+import { AnswerButtons } from './AnswerButtons';
+import { TimeLeft } from './TimeLeft';
+import { useAnswers } from './useAnswers';
+
+export function CheckInRingScreen({ ring }: { ring: Ring }): ReactElement {
+  const engine = useEngine();
+  const dueAt = useEngineState((state) => state.checkIn?.dueAt);
+  const answers = useAnswers(() => engine.ringing.acknowledge(ring));
+  const title = t('Are you all right?');
+  useAnnouncement(title);
+  return (
+    <Screen
+      title={title}
+      hideHeader
+      background="urgent"
+      footer={<AnswerButtons answers={answers} ringing />}
+      contentStyle={styles.centre}
+      testID="check-in-ring"
+    >
+      <Icon name="bell-ring" size={40} color="onUrgent" />
+      <Text variant="display" color="onUrgent" align="center" heading={1}>
+        {title}
+      </Text>
+      {dueAt !== undefined && (
+        <>
+          <TimeLeft dueAt={dueAt} ringing />
+          <Text color="onUrgent" align="center" strong>
+            {t('Your people are alerted at {{time}} unless you check in.', { time: formatClock(dueAt) })}
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });

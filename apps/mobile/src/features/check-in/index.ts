@@ -1,0 +1,3 @@
+export { CheckInCard } from './CheckInCard';
+export { CheckInRingScreen } from './CheckInRingScreen';
+export { CheckInScreen } from './CheckInScreen';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Layer, ProgressRing, Screen, space, Text, useAnnouncement } from '@/design';
+import { t } from '@/locale';
+import type { Hold } from './useHold';
+
+export function Countdown({ hold }: { hold: Hold }): ReactElement {
+  const cancel = (): void => hold.setMode('idle');
+  const title = t('SOS starts in 3 seconds');
+  useAnnouncement(title);
+  return (
+    <Layer label={title} onRequestClose={cancel}>
+      <Screen
+        title={title}
+        hideHeader
+        scroll={false}
+        background="sos"
+        testID="sos-countdown"
+        footer={<Button label={t('Cancel SOS')} icon="close" variant="surface" size="hero" onPress={cancel} />}
+      >
+        <View style={styles.centre}>
+          <Text variant="title" color="onSos" align="center" heading={1}>
+            {t('Starting SOS')}
+          </Text>
+          <ProgressRing progress={hold.progress} size={180} thickness={12} color="onSos" track="scrim">
+            <Text aria-hidden variant="display" color="onSos" tabular allowFontScaling={false} style={styles.figure}>
+              {hold.secondsLeft}
+            </Text>
+          </ProgressRing>
+        </View>
+      </Screen>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxl, padding: space.gutter },
+  figure: { fontSize: 88, lineHeight: 104 },
+});

@@ -1,0 +1,42 @@
+import { type ReactElement, useRef } from 'react';
+import { Pressable } from 'react-native';
+import type { HoldSurfaceProps } from './hold-surface-contract';
+
+/** A shaking finger may drift this far off the button and still hold it. */
+const DRIFT = 96;
+
+export function HoldSurface({
+  label,
+  hint,
+  onHoldStart,
+  onHoldEnd,
+  onActivate,
+  children,
+}: HoldSurfaceProps): ReactElement {
+  const touched = useRef(false);
+  return (
+    <Pressable
+      testID="sos-hold"
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      cancelable={false}
+      pressRetentionOffset={DRIFT}
+      onPressIn={() => {
+        touched.current = true;
+        onHoldStart();
+      }}
+      onPressOut={onHoldEnd}
+      onPress={() => {
+        // A hardware keyboard presses without touching first.
+        if (!touched.current) onActivate();
+        touched.current = false;
+      }}
+    >
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,11 @@
+export { CallContactButton } from './calling/CallContactButton';
+export { ContactNumberRow } from './calling/ContactNumberRow';
+export { useEmergencyNumber } from './calling/emergency-number';
+export { SosHoldButton } from './hold/SosHoldButton';
+export { IncomingSosScreen } from './incoming/IncomingSosScreen';
+export { SosRingScreen } from './incoming/SosRingScreen';
+export { useSosRecipients } from './own/useSosRecipients';
+export { SosBar } from './SosBar';
+export { SosScreen } from './SosScreen';
+export { SosSettings } from './SosSettings';
+export { useLasting } from './useLasting';

@@ -1,0 +1,50 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Button, ListRow, toast } from '@/design';
+import { useAction, useIsInFront } from '@/engine';
+import { t } from '@/locale';
+import { reportError } from '@/platform/errors';
+import { askForLocation, locationAccess, openLocationSettings } from '@/platform/location';
+import type { LocationAccess } from '@/platform/location-contract';
+
+function describe(access: LocationAccess): string {
+  return {
+    granted: t('On. Your people see where you are during an SOS.'),
+    approximate: t('Approximate only, which can be kilometres out.'),
+    unasked: t('Off. Turn it on now, so that an SOS does not have to ask.'),
+    denied: t('Blocked. An SOS goes out without your position.'),
+    unsupported: t('Not available here. An SOS goes out without your position.'),
+  }[access];
+}
+
+export function LocationAccessRow(): ReactElement {
+  const inFront = useIsInFront();
+  const [access, setAccess] = useState<LocationAccess>();
+  useEffect(() => {
+    // Read again on the way back from the system's settings.
+    if (inFront) locationAccess().then(setAccess, reportError);
+  }, [inFront]);
+  const fix = useAction(
+    async () => (access === 'unasked' ? setAccess(await askForLocation()) : openLocationSettings()),
+    (message) => toast(message, 'error'),
+  );
+  const fixable = access === 'unasked' || access === 'denied' || access === 'approximate';
+  return (
+    <ListRow
+      icon={access === 'granted' ? 'location' : 'location-off'}
+      label={t('Location in an SOS')}
+      description={access && describe(access)}
+      trailing={
+        fixable && (
+          <Button
+            label={t('Turn on')}
+            spokenLabel={t('Turn on location')}
+            variant="secondary"
+            size="small"
+            busy={fix.busy}
+            onPress={() => void fix.run()}
+          />
+        )
+      }
+    />
+  );
+}

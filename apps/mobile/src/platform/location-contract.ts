@@ -1,0 +1,1 @@
+export type LocationAccess = 'granted' | 'approximate' | 'unasked' | 'denied' | 'unsupported';
