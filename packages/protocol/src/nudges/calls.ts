@@ -17,7 +17,8 @@ export const nudgeCalls = {
       sealed: sealedForPair,
       mediaId: id.optional(),
     }),
-    output: z.object({ status: nudgeStatus }),
+    /** `sealedFor` comes with a repeated id, whose first envelope is the one that stands. */
+    output: z.object({ status: nudgeStatus, sealedFor: z.array(id).optional() }),
     errors: ['not_connected', 'devices_changed', 'media_missing', 'conflict'],
   },
   send_receipts: {
