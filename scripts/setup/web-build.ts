@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { bundledVariables, expoExport } from './expo.ts';
 import { APP, inTurn, ROOT, runStep } from './step.ts';
+import { addWorkers } from './web-workers.ts';
 
 const OUTPUT = join(APP, 'dist');
 const STAMP = '.inputs';
@@ -24,6 +25,7 @@ export async function ensureWebBuild(): Promise<void> {
     // Built aside, so that a failed or interrupted build leaves the last good one in place.
     const draft = join(APP, '.expo/web-build');
     await runStep('Building the web app', expoExport('web', draft));
+    await addWorkers(draft);
     const files = filesIn(draft).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(precompress));
     await writeFile(join(draft, STAMP), inputs);

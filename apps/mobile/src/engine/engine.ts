@@ -1,5 +1,6 @@
 import { type Engine, openEngine } from '@nudge/client';
-import { engineOptions, openPorts } from '@/platform/ports';
+import { engineOptions } from '@/platform/device';
+import { openPorts } from '@/platform/ports';
 import { forgetAccountPreferences } from '@/platform/preferences';
 
 let opening: Promise<Engine> | undefined;

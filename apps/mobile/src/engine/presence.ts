@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { isInFront, onFrontChange } from '@/platform/front';
-
-let threadInView: string | null = null;
+import { lookAtThread } from '@/platform/in-app-notices';
 
 export function useIsInFront(): boolean {
   return useSyncExternalStore(onFrontChange, isInFront);
@@ -12,16 +11,6 @@ export function useIsInFront(): boolean {
 export function useLookingAtThread(contactId: string): boolean {
   const focused = useIsFocused();
   const looking = useIsInFront() && focused;
-  useEffect(() => {
-    if (!looking) return;
-    threadInView = contactId;
-    return () => {
-      if (threadInView === contactId) threadInView = null;
-    };
-  }, [looking, contactId]);
+  useEffect(() => (looking ? lookAtThread(contactId) : undefined), [looking, contactId]);
   return looking;
-}
-
-export function isLookingAtThread(contactId: string): boolean {
-  return threadInView === contactId;
 }

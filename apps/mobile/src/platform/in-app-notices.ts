@@ -2,6 +2,7 @@ import type { Cancel, Notice } from '@nudge/client';
 import { isInFront } from './front';
 
 let presenter: ((notice: Notice) => void) | undefined;
+let threadInView: string | undefined;
 
 export function presentNoticesWith(present: (notice: Notice) => void): Cancel {
   presenter = present;
@@ -15,4 +16,16 @@ export function showInApp(notice: Notice): boolean {
   if (!presenter || !isInFront()) return false;
   presenter(notice);
   return true;
+}
+
+export function lookAtThread(contactId: string): Cancel {
+  threadInView = contactId;
+  return () => {
+    if (threadInView === contactId) threadInView = undefined;
+  };
+}
+
+/** The thread on the screen already shows it. */
+export function isInView(notice: Notice): boolean {
+  return (notice.type === 'nudge' || notice.type === 'nudge.failed') && notice.nudge.contactId === threadInView;
 }

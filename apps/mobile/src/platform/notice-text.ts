@@ -1,37 +1,14 @@
-import type { Notice, NudgeContent, Ring } from '@nudge/client';
+import type { Notice } from '@nudge/client';
 import { t } from '@/locale';
+import { acceptedText, type NoticeText, newDeviceText, nudgeText, requestText, signedOutText } from './alert-text';
 import { errorMessage } from './error-message';
 
-export interface NoticeText {
-  title: string;
-  body: string;
-  /** The route that a tap opens. */
-  href: string;
-}
-
-/** One line for a nudge's content. */
-export function previewOf(content: NudgeContent | null): string {
-  if (content?.text) return content.text;
-  if (content?.kind === 'photo') return t('Photo');
-  if (content?.kind === 'voice') return t('Voice nudge');
-  if (content?.kind === 'sticker') return t('Sticker');
-  return t('Open Urgent Nudge to see it.');
-}
-
-function nudgeTitle({ from, count, missed }: Extract<Notice, { type: 'nudge' }>): string {
-  const name = from.displayName;
-  if (missed) return t('Missed urgent nudge from {{name}}', { name });
-  return t('{{count}} nudges from {{name}}', { count, name, one: 'Nudge from {{name}}' });
-}
+export { type NoticeText, previewOf, ringText, sosReminderText } from './alert-text';
 
 export function noticeText(notice: Notice): NoticeText {
   switch (notice.type) {
     case 'nudge':
-      return {
-        title: nudgeTitle(notice),
-        body: previewOf(notice.nudge.content),
-        href: `/thread/${notice.from.userId}`,
-      };
+      return nudgeText(notice.from, notice.nudge.content, notice.count, notice.missed);
     case 'nudge.failed':
       return {
         title: notice.to
@@ -41,23 +18,11 @@ export function noticeText(notice: Notice): NoticeText {
         href: notice.to ? `/thread/${notice.to.userId}` : '/',
       };
     case 'request.received':
-      return {
-        title: t('{{name}} wants to connect', { name: notice.from.displayName }),
-        body: t('Accept, and you can page each other.'),
-        href: '/requests',
-      };
+      return requestText(notice.from);
     case 'request.accepted':
-      return {
-        title: t('{{name}} is in your circle', { name: notice.from.displayName }),
-        body: t('You can now page each other.'),
-        href: `/thread/${notice.from.userId}`,
-      };
+      return acceptedText(notice.from);
     case 'device.added':
-      return {
-        title: t('A new device signed in to your account'),
-        body: t('If it is not yours, sign it out.'),
-        href: '/settings/devices',
-      };
+      return newDeviceText();
     case 'sos.resolved':
       return {
         title: t('{{name}} is safe', { name: notice.sos.from.displayName }),
@@ -85,36 +50,6 @@ export function noticeText(notice: Notice): NoticeText {
     case 'unreadable':
       return { title: t('Something new arrived'), body: t('Update Urgent Nudge to see it.'), href: '/' };
     case 'signed_out':
-      return {
-        title: t('This pager is signed out'),
-        body: t('Nobody can page you here until you sign in.'),
-        href: '/',
-      };
+      return signedOutText();
   }
-}
-
-export function ringText(ring: Pick<Ring, 'subject' | 'id' | 'from' | 'content' | 'text'>): NoticeText {
-  const name = ring.from?.displayName;
-  switch (ring.subject) {
-    case 'sos':
-      return {
-        title: name ? t('SOS: {{name}} needs help', { name }) : t('SOS: someone needs help'),
-        body: ring.text || t('Open Urgent Nudge to see it.'),
-        href: `/sos/${ring.id}`,
-      };
-    case 'check_in':
-      return { title: t('Time to check in'), body: t('Check in now, or an SOS starts.'), href: '/check-in' };
-    case 'test':
-      return { title: t('Test of your pager'), body: t('This is how an urgent nudge rings.'), href: '/pager-check' };
-    default:
-      return {
-        title: name ? t('Urgent nudge from {{name}}', { name }) : t('Urgent nudge'),
-        body: previewOf(ring.content),
-        href: ring.from ? `/thread/${ring.from.userId}` : '/',
-      };
-  }
-}
-
-export function sosReminderText(): NoticeText {
-  return { title: t('Are you safe?'), body: t('Your SOS is still active.'), href: '/sos' };
 }

@@ -1,12 +1,13 @@
 import { File, Paths } from 'expo-file-system';
 
-const FILE_NAME = 'preferences.json';
+const saved = (): File => new File(Paths.document, 'preferences.json');
 
 export function loadPreferences(): string | null {
-  const file = new File(Paths.document, FILE_NAME);
-  return file.exists ? file.textSync() : null;
+  return saved().exists ? saved().textSync() : null;
 }
 
 export function savePreferences(json: string): void {
-  new File(Paths.document, FILE_NAME).write(json);
+  const draft = new File(Paths.document, 'preferences.draft');
+  draft.write(json);
+  draft.moveSync(saved(), { overwrite: true });
 }

@@ -1,0 +1,139 @@
+import type { Cancel, Engine, EngineState } from '@nudge/client';
+import { router } from 'expo-router';
+import { alerts } from './alerts.web';
+import { type Owner, queuedReceipts, sendQueuedReceipts, writeOwner } from './browser/ledger';
+import type { TabRequest } from './browser/messages';
+import { closeAlerts } from './browser/notifications';
+import { registerServiceWorker, withRegistration } from './browser/registration';
+import { subscribe, unsubscribe } from './browser/subscription';
+import { clock } from './clock';
+import { reportError } from './errors';
+import { onSoundChange, preloadSounds } from './sound.web';
+
+let subscribed = false;
+let refresh: (() => Promise<void>) | undefined;
+
+/** `local`: pushes come over the socket, so only while a tab is open. */
+export function webPushState(): 'subscribed' | 'local' {
+  return subscribed ? 'subscribed' : 'local';
+}
+
+/** Call it from a tap: browsers ask at no other time. */
+export async function askToNotify(): Promise<void> {
+  if ('Notification' in window) await Notification.requestPermission();
+  await refresh?.();
+}
+
+/** Runs now, and again whenever one of the selected values has changed. */
+function follow(engine: Engine, select: (state: EngineState) => unknown[], work: () => Promise<unknown>): Cancel {
+  let last: unknown[] | undefined;
+  function check(): void {
+    const next = select(engine.getState());
+    if (last?.every((value, index) => value === next[index])) return;
+    last = next;
+    work().catch(reportError);
+  }
+  check();
+  return engine.subscribe(check);
+}
+
+function ownerOf(engine: Engine): Owner | null {
+  const credential = engine.account.receiptCredential();
+  const { contacts, incomingRequests } = engine.getState();
+  const names = Object.fromEntries([...contacts, ...incomingRequests].map((each) => [each.userId, each.displayName]));
+  return credential && { ...credential, names, clockOffsetMs: engine.now() - clock.wallTime() };
+}
+
+async function registerAddress(engine: Engine, registering: Promise<ServiceWorkerRegistration | null>): Promise<void> {
+  const { session, me, server } = engine.getState();
+  if (session === 'signed_out') {
+    subscribed = false;
+    withRegistration((registration) => closeAlerts(registration, ({ href }) => href !== '/'));
+    withRegistration(unsubscribe);
+  }
+  if (session !== 'signed_in' || !me) return;
+  void navigator.storage.persist?.();
+  const registration = await registering;
+  const key = server?.push.webPushKey;
+  const local = { service: 'local', token: me.deviceId } as const;
+  // A push service that cannot be reached may take a long time to say so.
+  if (!(await registration?.pushManager?.getSubscription())) await engine.account.updateDevice({ push: local });
+  const address = registration && key ? await subscribe(registration, key) : null;
+  if (engine.getState().me?.deviceId !== me.deviceId) return;
+  subscribed = address !== null;
+  await engine.account.updateDevice({ push: address ?? local });
+}
+
+async function answer(engine: Engine, request: TabRequest): Promise<boolean> {
+  switch (request.type) {
+    case 'open':
+      router.navigate(request.href);
+      return true;
+    case 'push':
+      await engine.ringing.handlePush(request.payload);
+      return alerts.canAlert() && engine.getState().link !== 'offline';
+    case 'acknowledge':
+      await engine.ringing.acknowledge(request.about);
+      return true;
+  }
+}
+
+/** What was acknowledged on a notification while no tab was open must not ring here. */
+async function honourAcknowledgements(engine: Engine): Promise<void> {
+  const { rings } = engine.getState();
+  if (rings.length === 0) return;
+  for (const receipt of await queuedReceipts()) {
+    const isRinging = rings.some(({ id, round }) => id === receipt.id && round <= receipt.round);
+    if (receipt.acknowledged && isRinging) await engine.ringing.acknowledge(receipt);
+  }
+}
+
+export function startPush(engine: Engine): Cancel {
+  const listening = new AbortController();
+  const registering = registerServiceWorker();
+  refresh = async () => {
+    await registering;
+    engine.wake();
+    await registerAddress(engine, registering);
+  };
+  preloadSounds();
+
+  navigator.serviceWorker?.addEventListener(
+    'message',
+    ({ data, ports: [port] }: MessageEvent<TabRequest>) => {
+      answer(engine, data).then((handled) => port?.postMessage(handled), reportError);
+    },
+    { signal: listening.signal },
+  );
+  // The person may allow or forbid notifications in the browser's own settings.
+  navigator.permissions
+    .query({ name: 'notifications' })
+    .then((status) =>
+      status.addEventListener('change', () => refresh?.().catch(reportError), { signal: listening.signal }),
+    )
+    .catch(reportError);
+
+  const stops = [
+    onSoundChange(() => engine.wake()),
+    follow(
+      engine,
+      ({ session, contacts, incomingRequests, link }) => [session, contacts, incomingRequests, link],
+      () => writeOwner(ownerOf(engine)),
+    ),
+    follow(
+      engine,
+      ({ session, me, server }) => [session, me?.deviceId, server?.push.webPushKey],
+      () => registerAddress(engine, registering),
+    ),
+    follow(engine, ({ link }) => [link === 'live' || link === 'polling'], sendQueuedReceipts),
+    follow(
+      engine,
+      ({ rings }) => [rings],
+      () => honourAcknowledgements(engine),
+    ),
+  ];
+  return () => {
+    listening.abort();
+    for (const stop of stops) stop();
+  };
+}

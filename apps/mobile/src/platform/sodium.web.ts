@@ -1,0 +1,7 @@
+import type { Sodium } from '@nudge/protocol';
+import sodium from 'libsodium-wrappers';
+
+export async function loadSodium(): Promise<Sodium> {
+  await sodium.ready;
+  return sodium;
+}

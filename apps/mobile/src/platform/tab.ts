@@ -1,0 +1,8 @@
+/** Why the engine cannot open here. Only a browser has such reasons. */
+export type Obstacle = 'other_tab' | 'insecure_origin';
+
+export function useObstacle(): Obstacle | null {
+  return null;
+}
+
+export function takeOver(): void {}

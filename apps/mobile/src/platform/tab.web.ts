@@ -1,0 +1,63 @@
+import { useSyncExternalStore } from 'react';
+import type { Obstacle } from './tab';
+
+// One tab at a time can hold the database. A lock decides which.
+
+const LOCK = 'pager';
+const listeners = new Set<() => void>();
+let obstacle: Obstacle | null = window.isSecureContext ? null : 'insecure_origin';
+let steal: (() => void) | undefined;
+
+function setObstacle(next: Obstacle | null): void {
+  obstacle = next;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useObstacle(): Obstacle | null {
+  return useSyncExternalStore(subscribe, () => obstacle);
+}
+
+export function takeOver(): void {
+  steal?.();
+}
+
+/** Resolves once this tab is the pager. When another takes over, this one lets go and loads again to wait its turn. */
+export function claimTab(letGo: () => void): Promise<void> {
+  return new Promise((claimed) => {
+    function request(options: LockOptions): void {
+      let held = false;
+      navigator.locks
+        .request(LOCK, options, (lock) => {
+          if (!lock) return waitForTurn();
+          held = true;
+          steal = undefined;
+          setObstacle(null);
+          claimed();
+          return new Promise<never>(() => {});
+        })
+        .catch(() => {
+          if (!held) return;
+          letGo();
+          window.location.reload();
+        });
+    }
+
+    function waitForTurn(): void {
+      const waiting = new AbortController();
+      request({ signal: waiting.signal });
+      steal = () => {
+        steal = undefined;
+        waiting.abort();
+        request({ steal: true });
+      };
+      setObstacle('other_tab');
+    }
+
+    if (window.isSecureContext) request({ ifAvailable: true });
+  });
+}

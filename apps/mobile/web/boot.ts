@@ -1,0 +1,12 @@
+// Runs before the app's bundle has loaded, so that SQLite starts alongside it.
+
+declare const DATABASE_WORKER_URL: string;
+
+const worker = new Worker(DATABASE_WORKER_URL, { type: 'module' });
+const failure = new Promise<never>((_resolve, reject) => {
+  worker.addEventListener('error', () => reject(new Error('The database worker did not load.')));
+});
+// The app looks at it later.
+failure.catch(() => {});
+
+Object.assign(globalThis, { databaseWorker: { worker, failure } });
