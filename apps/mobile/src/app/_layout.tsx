@@ -1,11 +1,4 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ThemeProvider } from '@/design';
+export { Root as default } from '@/features/shell';
 
-export default function RootLayout(): ReactElement {
-  return (
-    <ThemeProvider theme="sunrise">
-      <Stack screenOptions={{ headerShown: false }} />
-    </ThemeProvider>
-  );
-}
+/** A screen opened by a link has Home behind it. */
+export const unstable_settings = { anchor: 'index' };

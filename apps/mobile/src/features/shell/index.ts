@@ -1,0 +1,2 @@
+export { NotFoundScreen, NothingOpen } from './placeholders';
+export { Root } from './Root';

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { Button, Confirm, EmptyState, Screen, toast } from '@/design';
+import { useAction, useEngine } from '@/engine';
+import { t } from '@/locale';
+import { type Obstacle, takeOver } from '@/platform/tab';
+
+export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactElement {
+  return (
+    <Screen title={t('Urgent Nudge')}>
+      {obstacle === 'other_tab' ? (
+        <EmptyState
+          title={t('Open in another tab')}
+          message={t('Your pager rings in that tab. This one takes over when you close it.')}
+          action={{ label: t('Use here'), onPress: takeOver }}
+        />
+      ) : (
+        <EmptyState
+          title={t('This address needs HTTPS')}
+          message={t(
+            "A browser keeps keys and nudges only for an address that starts with https://, or for localhost. Ask the server's host for its HTTPS address.",
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CannotOpenScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  return (
+    <Screen title={t('Urgent Nudge')}>
+      <EmptyState
+        title={t('Your pager cannot open its storage')}
+        message={t('The device may be full, or this may be a private window. Nobody can page you here until it opens.')}
+        action={{ label: t('Try again'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}
+
+export function CrashedScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  return (
+    <Screen title={t('Urgent Nudge')}>
+      <EmptyState
+        title={t('This screen stopped working')}
+        message={t('Nothing is lost, and urgent nudges still ring.')}
+        action={{ label: t('Go to your circle'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}
+
+export function SuspendedScreen(): ReactElement {
+  const engine = useEngine();
+  const [confirming, setConfirming] = useState(false);
+  const showError = (message: string): void => toast(message, 'error');
+  const check = useAction(() => engine.sync(), showError);
+  const signOut = useAction(() => engine.account.signOut(), showError);
+  return (
+    <Screen
+      title={t('Urgent Nudge')}
+      footer={
+        <>
+          <Button label={t('Check again')} busy={check.busy} onPress={check.run} />
+          <Button label={t('Sign out')} variant="quiet" onPress={() => setConfirming(true)} />
+        </>
+      }
+    >
+      <EmptyState
+        title={t('This account is suspended')}
+        message={t(
+          "You cannot page anyone, send an SOS or be paged. Ask the server's host why. In an emergency, call your local emergency number.",
+        )}
+      />
+      <Confirm
+        visible={confirming}
+        title={t('Sign out?')}
+        message={t('The keys and nudges on this device are erased.')}
+        confirmLabel={t('Sign out')}
+        variant="danger"
+        busy={signOut.busy}
+        onConfirm={signOut.run}
+        onClose={() => setConfirming(false)}
+      />
+    </Screen>
+  );
+}

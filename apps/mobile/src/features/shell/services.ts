@@ -1,0 +1,20 @@
+import type { Cancel, Engine } from '@nudge/client';
+import { isInFront, onFrontChange } from '@/platform/front';
+import { startPush } from '@/platform/push';
+
+function stayConnected(engine: Engine): Cancel {
+  engine.connect();
+  return onFrontChange(() => {
+    if (isInFront()) engine.wake();
+  });
+}
+
+/** What runs for as long as the app has a screen, signed in or not. */
+const services: ((engine: Engine) => Cancel)[] = [stayConnected, startPush];
+
+export function startServices(engine: Engine): Cancel {
+  const stops = services.map((start) => start(engine));
+  return () => {
+    for (const stop of stops) stop();
+  };
+}
