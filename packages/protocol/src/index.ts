@@ -3,6 +3,7 @@ export * from './account/schemas.ts';
 export * from './account/server-address.ts';
 export * from './calls.ts';
 export * from './check-in/schemas.ts';
+export * from './circle/rules.ts';
 export * from './circle/schemas.ts';
 export * from './errors.ts';
 export * from './limits.ts';

@@ -43,6 +43,8 @@ export const timings = {
   outboxBackoff: [5 * SECOND, 15 * SECOND, 60 * SECOND, 5 * MINUTE],
   /** How long an urgent nudge or SOS may go without a device's receipt before its sender is told. */
   unconfirmedAfter: 10 * SECOND,
+  /** How long the server may be out of reach before Home warns that nobody can page you. */
+  outOfReachAfter: 5 * MINUTE,
   sosHold: 3 * SECOND,
   sosCircleAfter: 60 * SECOND,
   sosRepeat: 3 * MINUTE,

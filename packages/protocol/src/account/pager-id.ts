@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { compactCode } from '../text.ts';
+import { typedServerUrl } from './server-address.ts';
 
 /** 32 characters, so that five random bits pick one evenly. */
 export const PAGER_ID_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -15,6 +16,12 @@ export const formatPagerId = (id: string): string => `${id.slice(0, 4)} ${id.sli
 
 /** What a QR code or a shared link holds. */
 export const pagerLink = (serverUrl: string, id: string): string => `${serverUrl}/add?id=${id}`;
+
+/** The server that a pager link names, also inside a shared sentence. Null for a bare ID. */
+export function serverOfPagerLink(typed: string): string | null {
+  const address = /(https?:\/\/[^\s/]{1,300})\/add\?/i.exec(typed)?.[1];
+  return typedServerUrl.safeParse(address).data ?? null;
+}
 
 function extractPagerId(typed: string): string {
   const linked = /\/add\?(?:\S*&)?id=([\w-]*)/i.exec(typed)?.[1];

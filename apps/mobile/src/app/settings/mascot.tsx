@@ -1,0 +1,1 @@
+export { MascotScreen as default } from '@/features/settings';

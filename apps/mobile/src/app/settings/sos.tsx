@@ -1,0 +1,1 @@
+export { SosSettingsScreen as default } from '@/features/settings';

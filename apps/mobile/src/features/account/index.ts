@@ -1,0 +1,11 @@
+export { describeDevice } from './describe-device';
+export { EmergencyNotice } from './EmergencyNotice';
+export { toastFailure } from './feedback';
+export { useFirstPagerCheck } from './first-pager-check';
+export { MascotChoice } from './MascotChoice';
+export { NameField } from './NameField';
+export { PagerIdCard, PagerIdStrip } from './PagerIdCard';
+export { ScanSheet } from './ScanSheet';
+export { ServerScreen, serverName } from './ServerScreen';
+export { SignOutConfirm } from './SignOutConfirm';
+export { WelcomeScreen } from './WelcomeScreen';

@@ -1,0 +1,107 @@
+import { router, usePathname } from 'expo-router';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmptyState, IconButton, Screen, size, space, useFontScale, useWide } from '@/design';
+import { useEngineState, useMe } from '@/engine';
+import { PagerIdStrip } from '@/features/account';
+import { CheckInCard } from '@/features/check-in';
+import { t } from '@/locale';
+import { ContactMenu } from './ContactMenu';
+import { ContactTile } from './ContactTile';
+import { HomeBanners } from './HomeBanners';
+import { HomeDock } from './HomeDock';
+
+/** Up to this many people get two large faces to a row. */
+const FEW = 4;
+const LARGE_FACE = 116;
+const NARROWEST_TILE = 98;
+
+function useGrid(people: number): { columns: number; faceSize: number } {
+  const { width } = useWindowDimensions();
+  const room = (useWide() ? size.sidebar : Math.min(width, size.column)) - 2 * space.md;
+  const fitting = Math.floor(room / (NARROWEST_TILE * Math.sqrt(Math.max(1, useFontScale()))));
+  if (people <= FEW) return { columns: 2, faceSize: LARGE_FACE };
+  return { columns: Math.max(2, fitting), faceSize: size.homeAvatar };
+}
+
+/** Home on a phone, and the pane beside every other screen in a wide window. */
+export function CircleScreen(): ReactElement {
+  const wide = useWide();
+  const path = usePathname();
+  const contacts = useEngineState((state) => state.contacts);
+  const requestCount = useEngineState((state) => state.incomingRequests.length);
+  const timerRuns = useEngineState((state) => state.checkIn !== null);
+  const grid = useGrid(contacts.length);
+  const [menuFor, setMenuFor] = useState<string>();
+
+  // The pane swaps what is beside it, so that Back does not walk through every face that was tapped.
+  const swaps = useRef(false);
+  swaps.current = wide && path !== '/';
+  const open = useCallback((href: string) => (swaps.current ? router.replace(href) : router.navigate(href)), []);
+  const openThread = useCallback((contactId: string) => open(`/thread/${contactId}`), [open]);
+
+  return (
+    <Screen
+      testID="home"
+      title={t('Circle')}
+      landmark={wide ? 'navigation' : 'main'}
+      scroll={false}
+      actions={
+        <>
+          <IconButton icon="people" label={t('Requests')} badge={requestCount} onPress={() => open('/requests')} />
+          <IconButton icon="settings" label={t('Settings')} onPress={() => open('/settings')} />
+        </>
+      }
+      footer={<HomeDock open={open} />}
+    >
+      <FlatList
+        key={grid.columns}
+        data={contacts}
+        extraData={path}
+        numColumns={grid.columns}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => (
+          <ContactTile
+            {...grid}
+            contact={item}
+            selected={wide && path === `/thread/${item.userId}`}
+            onOpen={openThread}
+            onMenu={setMenuFor}
+          />
+        )}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.cards}>
+            <HomeBanners open={open} />
+            {timerRuns && <CheckInCard />}
+          </View>
+        }
+        ListEmptyComponent={<EmptyCircle onAdd={() => open('/add')} />}
+        ListFooterComponent={contacts.length > 0 && !timerRuns ? <CheckInCard /> : null}
+        ListFooterComponentStyle={[styles.cards, styles.last]}
+      />
+      {menuFor !== undefined && <ContactMenu visible contactId={menuFor} onClose={() => setMenuFor(undefined)} />}
+    </Screen>
+  );
+}
+
+function EmptyCircle({ onAdd }: { onAdd: () => void }): ReactElement {
+  const { mascot } = useMe();
+  return (
+    <View style={[styles.cards, styles.empty]}>
+      <EmptyState
+        mascot={mascot}
+        title={t('Add someone with their pager ID')}
+        action={{ label: t('Add someone'), icon: 'plus', onPress: onAdd }}
+      />
+      <PagerIdStrip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.sm },
+  cards: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  empty: { flexGrow: 1 },
+  last: { marginTop: 'auto', paddingTop: space.lg },
+});

@@ -1,0 +1,10 @@
+export { BlockedScreen } from './BlockedScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { DevicesScreen } from './DevicesScreen';
+export { EmergencyContactsScreen } from './EmergencyContactsScreen';
+export { MascotScreen } from './MascotScreen';
+export { PrivacyScreen } from './PrivacyScreen';
+export { ProfileScreen } from './ProfileScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { SosSettingsScreen } from './SosSettingsScreen';
+export { ThemeScreen } from './ThemeScreen';
