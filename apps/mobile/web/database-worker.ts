@@ -43,7 +43,6 @@ async function open(): Promise<void> {
     PRAGMA locking_mode = EXCLUSIVE;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
-    PRAGMA secure_delete = ON;
     PRAGMA temp_store = MEMORY;
   `);
 }

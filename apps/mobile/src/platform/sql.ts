@@ -5,6 +5,5 @@ export async function openSql(): Promise<Sql> {
   const database = open({ name: 'pager.sqlite' });
   await database.execute('PRAGMA journal_mode = WAL');
   await database.execute('PRAGMA synchronous = FULL');
-  await database.execute('PRAGMA secure_delete = ON');
   return async (statement, params) => (await database.execute(statement, params)).rows;
 }

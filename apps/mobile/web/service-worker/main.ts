@@ -3,7 +3,7 @@ import { onNotificationClick, onPush, RECEIPTS_SYNC, retryReceipts } from './pus
 
 declare const self: ServiceWorkerGlobalScope;
 
-// An open tab has loaded all that it needs, so a new release may take over at once. The tab gets it at its next load.
+// A new release takes over at once, and an open tab gets it at its next load: a reload would block its sound.
 self.addEventListener('install', (event) => event.waitUntil(cacheApp().then(() => self.skipWaiting())));
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderApps().then(() => self.clients.claim())));
 self.addEventListener('fetch', respond);

@@ -9,7 +9,7 @@ export async function cacheApp(): Promise<void> {
   await cache.addAll([PAGE, ...BUILD.files].map((path) => new Request(path, { cache: 'no-cache' })));
 }
 
-/** Keeps the release before this one, for a page that is loading from it just now. */
+/** Keeps the release before this one, for a tab that still runs it. */
 export async function dropOlderApps(): Promise<void> {
   const older = (await caches.keys()).filter((name) => name !== CACHE);
   await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
