@@ -10,6 +10,7 @@ export * from './limits.ts';
 export * from './media/cipher.ts';
 export * from './nudges/schemas.ts';
 export * from './nudges/status.ts';
+export * from './nudges/stickers.ts';
 export * from './push/schemas.ts';
 export * from './sealing/envelope.ts';
 export { createKeyRing, type KeyRing, signText } from './sealing/primitives.ts';

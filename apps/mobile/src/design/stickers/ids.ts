@@ -1,17 +1,6 @@
-export const stickerIds = [
-  'hello',
-  'love',
-  'hug',
-  'yes',
-  'no',
-  'call-me',
-  'on-my-way',
-  'food',
-  'coffee',
-  'sleep',
-  'sorry',
-  'party',
-] as const;
+import { stickerIds } from '@nudge/protocol';
+
+export { stickerIds };
 
 export type StickerId = (typeof stickerIds)[number];
 

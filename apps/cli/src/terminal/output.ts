@@ -1,0 +1,34 @@
+import { inertJson, inertLine } from './text.ts';
+
+type Lines = string | readonly string[];
+
+const toText = (lines: Lines): string =>
+  [lines]
+    .flat()
+    .map((line) => `${inertLine(line)}\n`)
+    .join('');
+
+/** Progress, warnings and errors: for the person, and never on stdout. */
+export function note(lines: Lines): void {
+  process.stderr.write(toText(lines));
+}
+
+/** The only way to stdout, so that no name or text reaches a terminal unescaped. */
+export class Output {
+  private readonly wantsJson: () => boolean;
+
+  constructor(wantsJson: () => boolean) {
+    this.wantsJson = wantsJson;
+  }
+
+  /** Resolves once it is written, which is when a nudge in it counts as shown. */
+  print(json: unknown, lines: Lines): Promise<void> {
+    const text = this.wantsJson() ? `${inertJson(json)}\n` : toText(lines);
+    return new Promise((resolve, reject) => process.stdout.write(text, (error) => (error ? reject(error) : resolve())));
+  }
+
+  bell(): void {
+    const streams = this.wantsJson() ? [process.stderr] : [process.stderr, process.stdout];
+    streams.find((stream) => stream.isTTY)?.write('\u0007');
+  }
+}
