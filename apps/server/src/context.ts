@@ -1,0 +1,97 @@
+import { createHmac } from 'node:crypto';
+import type { Config } from './config.ts';
+import type { Feature } from './feature.ts';
+import { createTokens, type Tokens } from './infra/auth/tokens.ts';
+import { type Clock, systemClock } from './infra/clock.ts';
+import { type Database, openDatabase } from './infra/db/database.ts';
+import { migrate } from './infra/db/migrate.ts';
+import { sharedSecret } from './infra/db/secrets.ts';
+import { createLog, type Log, type LogStream } from './infra/log.ts';
+import { createMailer, type Mailer } from './infra/mail/mailer.ts';
+import { PendingWork } from './infra/pending-work.ts';
+import type { PushGateway } from './infra/push/gateway.ts';
+import { createRateLimits, type RateLimits } from './infra/rate-limits.ts';
+import { Hub } from './infra/realtime/hub.ts';
+import { createScheduler, type Scheduler } from './infra/scheduler/scheduler.ts';
+import { migrations } from './migrations/index.ts';
+
+/** Everything that a feature works with, built once. */
+export interface Context {
+  config: Config;
+  features: readonly Feature[];
+  clock: Clock;
+  log: Log;
+  db: Database;
+  /** Connections kept for SOS calls and timers. */
+  sosDb: Database;
+  /** The connection of the nudge batcher. */
+  nudgeDb: Database;
+  hub: Hub;
+  scheduler: Scheduler;
+  /** Calls and reads that are under way. A shutdown waits for them. */
+  pending: PendingWork;
+  tokens: Tokens;
+  rateLimits: RateLimits;
+  /** A keyed hash, the same on every node. */
+  hash(text: string): Buffer;
+  mailer: Mailer;
+  pushGateway?: PushGateway;
+}
+
+/** Parts that code may swap. No setting reaches them, so a running server's clock cannot be moved. */
+export interface Overrides {
+  clock?: Clock;
+  /** Standard error unless given. */
+  logStream?: LogStream;
+  /** Where sign-in codes are printed when there is no mail server. Standard output unless given. */
+  terminal?: LogStream;
+  mailer?: Mailer;
+  pushGateway?: PushGateway;
+}
+
+/** Registers a step of the shutdown. Steps run in reverse order, also when the start fails half-way. */
+export type OnClose = (step: () => Promise<void>) => void;
+
+export interface ContextOptions {
+  config: Config;
+  databaseUrl: string;
+  features: readonly Feature[];
+  overrides: Overrides;
+  onClose: OnClose;
+}
+
+export async function createContext(options: ContextOptions): Promise<Context> {
+  const { config, databaseUrl, features, overrides, onClose } = options;
+  const clock = overrides.clock ?? systemClock;
+  const log = createLog(overrides.logStream ?? process.stderr, clock);
+
+  function openPool(connections: number): Database {
+    const pool = openDatabase(databaseUrl, connections, log);
+    onClose(pool.close);
+    return pool;
+  }
+  const db = openPool(12);
+  await migrate(db, migrations);
+
+  const hashKey = await sharedSecret(db, 'hash');
+  const hash = (text: string): Buffer => createHmac('sha256', hashKey).update(text).digest();
+
+  const context: Context = {
+    config,
+    features,
+    clock,
+    log,
+    db,
+    sosDb: openPool(4),
+    nudgeDb: openPool(1),
+    hub: new Hub(() => context, { databaseUrl, log }),
+    scheduler: createScheduler(clock, log),
+    pending: new PendingWork(),
+    tokens: await createTokens(await sharedSecret(db, 'tokens'), clock),
+    rateLimits: createRateLimits({ db, clock, config, hash }),
+    hash,
+    mailer: overrides.mailer ?? createMailer(config, overrides.terminal ?? process.stdout),
+    pushGateway: overrides.pushGateway,
+  };
+  return context;
+}

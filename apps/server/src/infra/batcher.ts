@@ -1,0 +1,77 @@
+export interface BatchRules<Item, Result> {
+  /** One result for each item, in order. */
+  run(items: Item[]): Promise<Result[]>;
+  /** How much one batch may weigh. An item weighs 1 unless `weightOf` says otherwise. */
+  most: number;
+  weightOf?(item: Item): number;
+  /** Items that share a key go in different batches, the earlier one first. */
+  keysOf?(item: Item): string[];
+  /** An item never overtakes an earlier one of its lane. */
+  laneOf?(item: Item): string;
+  /** Whether a failure may be the doing of one item. The halves of the batch are then tried apart. */
+  isItemFault?(error: unknown): boolean;
+}
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/** Batches without a timer: an item runs at once when nothing is running, and what arrives meanwhile shares the next run. */
+export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (item: Item) => Promise<Result> {
+  let queue: Waiting<Item, Result>[] = [];
+  let isRunning = false;
+
+  function takeBatch(): Waiting<Item, Result>[] {
+    const batch: Waiting<Item, Result>[] = [];
+    const left: Waiting<Item, Result>[] = [];
+    const takenKeys = new Set<string>();
+    const heldLanes = new Set<string | undefined>();
+    let weight = 0;
+    for (const waiting of queue) {
+      if (weight >= rules.most) {
+        left.push(waiting);
+        continue;
+      }
+      const keys = rules.keysOf?.(waiting.item) ?? [];
+      const lane = rules.laneOf?.(waiting.item);
+      if (heldLanes.has(lane) || keys.some((key) => takenKeys.has(key))) {
+        heldLanes.add(lane);
+        left.push(waiting);
+      } else {
+        for (const key of keys) takenKeys.add(key);
+        weight += rules.weightOf?.(waiting.item) ?? 1;
+        batch.push(waiting);
+      }
+    }
+    queue = left;
+    return batch;
+  }
+
+  async function settle(batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const results = await rules.run(batch.map((waiting) => waiting.item));
+      for (const [index, waiting] of batch.entries()) waiting.resolve(results[index] as Result);
+    } catch (error) {
+      if (batch.length > 1 && rules.isItemFault?.(error)) {
+        await settle(batch.slice(0, batch.length / 2));
+        await settle(batch.slice(batch.length / 2));
+      } else {
+        for (const waiting of batch) waiting.reject(error);
+      }
+    }
+  }
+
+  async function runAll(): Promise<void> {
+    isRunning = true;
+    while (queue.length > 0) await settle(takeBatch());
+    isRunning = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (!isRunning) void runAll();
+    });
+}

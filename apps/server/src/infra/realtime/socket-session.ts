@@ -1,0 +1,121 @@
+import {
+  type ClientFrame,
+  calls,
+  clientFrame,
+  PagerError,
+  parseInput,
+  type ServerFrame,
+  toTimestamp,
+} from '@nudge/protocol';
+import type { WebSocket } from 'ws';
+import type { Context } from '../../context.ts';
+import { type Dispatch, isCallName, toRefusal } from '../dispatch.ts';
+import { Subscriber, sayBye } from './subscriber.ts';
+
+export interface SocketServices {
+  context: Context;
+  dispatch: Dispatch;
+  join(subscriber: Subscriber): Promise<void>;
+}
+
+type Frame<Op extends ClientFrame['op']> = Extract<ClientFrame, { op: Op }>;
+
+/** Past this many unanswered calls the socket is not read, so a fast sender waits rather than fills memory. */
+const MOST_UNANSWERED = 256;
+
+function parseFrame(text: string): ClientFrame {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw new PagerError('invalid_input', { message: 'A frame must be JSON.' });
+  }
+  return parseInput(clientFrame, json);
+}
+
+/** One socket's side of the protocol: the join, then calls and pings. */
+export class SocketSession {
+  /** Sweeps since the device last gave a sign of life. Before the join, nothing counts as one. */
+  silentSweeps = 0;
+  readonly socket: WebSocket;
+  readonly #services: SocketServices;
+  #subscriber: Subscriber | null = null;
+  /** What arrived while the join's token was being checked. */
+  #early: ClientFrame[] | null = null;
+  #unanswered = 0;
+
+  constructor(services: SocketServices, socket: WebSocket) {
+    this.#services = services;
+    this.socket = socket;
+  }
+
+  get hasJoined(): boolean {
+    return this.#subscriber !== null;
+  }
+
+  noteLife(): void {
+    if (this.#subscriber) this.silentSweeps = 0;
+  }
+
+  receive(text: string): void {
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    this.noteLife();
+    try {
+      this.#handle(parseFrame(text));
+    } catch (error) {
+      this.#refuse(error);
+    }
+  }
+
+  end(): void {
+    if (this.#subscriber) this.#services.context.hub.unsubscribe(this.#subscriber);
+  }
+
+  #handle(frame: ClientFrame): void {
+    const { context } = this.#services;
+    const subscriber = this.#subscriber;
+    if (this.#early) this.#early.push(frame);
+    else if (!subscriber) {
+      if (frame.op !== 'join') throw new PagerError('unauthorized');
+      context.pending.track(this.#join(frame)).catch((error) => this.#refuse(error));
+    } else if (frame.op === 'call') void this.#call(subscriber, frame);
+    else if (frame.op === 'ping') subscriber.send({ op: 'pong', now: toTimestamp(context.clock.now()) });
+    else throw new PagerError('invalid_input', { message: 'This socket has already joined.' });
+  }
+
+  async #join({ token, cursor }: Frame<'join'>): Promise<void> {
+    const { context, join } = this.#services;
+    const early: ClientFrame[] = [];
+    this.#early = early;
+    this.socket.pause();
+    const caller = await context.tokens.verify(token).finally(() => this.socket.resume());
+    if (caller.scope !== 'device') throw new PagerError('unauthorized');
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    this.#subscriber = new Subscriber(context, this.socket, caller, cursor);
+    this.#early = null;
+    this.noteLife();
+    const joined = join(this.#subscriber);
+    for (const frame of early) this.#handle(frame);
+    await joined;
+  }
+
+  async #call(subscriber: Subscriber, { ref, name, input }: Frame<'call'>): Promise<void> {
+    const { context, dispatch } = this.#services;
+    if (++this.#unanswered === MOST_UNANSWERED) this.socket.pause();
+    let reply: ServerFrame;
+    try {
+      if (isCallName(name) && calls[name].auth === 'none') {
+        throw new PagerError('invalid_input', { message: 'That call is made over HTTP.' });
+      }
+      reply = { op: 'reply', ref, output: await dispatch({ name, input, caller: subscriber.caller, client: '' }) };
+    } catch (error) {
+      reply = { op: 'reply', ref, error: toRefusal(error, context.log, 'socket').body };
+    }
+    subscriber.send(reply);
+    if (this.#unanswered-- === MOST_UNANSWERED) this.socket.resume();
+  }
+
+  #refuse(error: unknown): void {
+    sayBye(this.socket, toRefusal(error, this.#services.context.log, 'socket'));
+  }
+}
