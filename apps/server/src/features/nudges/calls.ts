@@ -1,0 +1,33 @@
+import { isFurther, type NudgeStatus, PagerError, type ReceiptState } from '@nudge/protocol';
+import type { Context } from '../../context.ts';
+import { type Handler, perContext } from '../../feature.ts';
+import { createNudgeBatcher, type Item } from './batch.ts';
+
+const batcherOf = perContext(createNudgeBatcher);
+
+async function submit(context: Context, item: Item): Promise<Map<string, NudgeStatus>> {
+  const { refusal, statuses } = await batcherOf(context)(item);
+  if (refusal) throw refusal;
+  return statuses;
+}
+
+function statusOf(statuses: Map<string, NudgeStatus>, nudgeId: string): { status: NudgeStatus } {
+  const status = statuses.get(nudgeId);
+  if (!status) throw new PagerError('not_found');
+  return { status };
+}
+
+export const sendNudge: Handler<'send_nudge'> = async ({ context, caller, input }) =>
+  statusOf(await submit(context, { caller, send: input }), input.id);
+
+export const cancelNudge: Handler<'cancel_nudge'> = async ({ context, caller, input: { nudgeId } }) =>
+  statusOf(await submit(context, { caller, steps: [{ id: nudgeId, state: 'cancelled' }] }), nudgeId);
+
+export const sendReceipts: Handler<'send_receipts'> = async ({ context, caller, input }) => {
+  const furthest = new Map<string, ReceiptState>();
+  for (const { nudgeId, state } of input.receipts) {
+    if (isFurther(state, furthest.get(nudgeId) ?? 'sent')) furthest.set(nudgeId, state);
+  }
+  const steps = Array.from(furthest, ([id, state]) => ({ id, state }));
+  return { applied: [...(await submit(context, { caller, steps })).keys()] };
+};
