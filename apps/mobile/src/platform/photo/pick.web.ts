@@ -1,3 +1,4 @@
+import { themes } from '@/design';
 import { decodeImage } from './decode.web';
 import { fitPhoto, nudgePhoto, type Photo, type PhotoShape, type PhotoSource, type Rendering } from './shape';
 
@@ -8,7 +9,7 @@ async function render(original: ImageBitmap, { crop, width, height, quality }: R
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG has no transparency, and a canvas would make it black.
-  pen.fillStyle = 'white';
+  pen.fillStyle = themes.mono.colors.paper;
   pen.fillRect(0, 0, width, height);
   pen.imageSmoothingQuality = 'high';
   pen.drawImage(original, crop.originX, crop.originY, crop.width, crop.height, 0, 0, width, height);

@@ -1,2 +1,3 @@
+export { playVoice } from './play';
 export { startRecording } from './record';
 export type { Recorder, Recording } from './recorder';

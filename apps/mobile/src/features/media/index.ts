@@ -1,0 +1,5 @@
+export { DraftPhoto } from './DraftPhoto';
+export { NudgePhoto } from './NudgePhoto';
+export { RecordingPanel } from './RecordingPanel';
+export { StickerSheet } from './StickerSheet';
+export { VoicePlayer } from './VoicePlayer';

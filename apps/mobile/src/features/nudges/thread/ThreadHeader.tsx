@@ -1,0 +1,55 @@
+import type { Contact } from '@nudge/client';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, IconButton, space, Text, useFontScale, useTheme, useWide } from '@/design';
+import { PersonAvatar } from '@/engine';
+import { ContactMenu, RingLevelTag } from '@/features/circle';
+import { t } from '@/locale';
+
+const AVATAR = 44;
+
+export function ThreadHeader({ contact, name }: { contact: Contact | null; name: string }): ReactElement {
+  const { colors } = useTheme();
+  const wide = useWide();
+  const [menuOpen, setMenuOpen] = useState(false);
+  // Large text needs the room; the composer says whether it will ring when that matters.
+  const roomy = useFontScale() < 1.5;
+  return (
+    <View style={[styles.header, wide && styles.besideCircle, { borderColor: colors.divider }]}>
+      {!wide && (
+        <IconButton
+          icon="back"
+          label={t('Back')}
+          onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+        />
+      )}
+      {contact ? <PersonAvatar person={contact} size={AVATAR} /> : <Avatar name="" size={AVATAR} />}
+      <View style={styles.titles}>
+        <Text variant="heading" heading={1} userText align="start" numberOfLines={1}>
+          {name}
+        </Text>
+        {contact && roomy && <RingLevelTag contact={contact} />}
+      </View>
+      {contact && (
+        <>
+          <IconButton icon="more" label={t('Options for {{name}}', { name })} onPress={() => setMenuOpen(true)} />
+          <ContactMenu contactId={contact.userId} visible={menuOpen} onClose={() => setMenuOpen(false)} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+  },
+  besideCircle: { paddingStart: space.gutter, paddingEnd: space.md },
+  titles: { flex: 1, marginStart: space.md },
+});

@@ -1,0 +1,132 @@
+import type { Ring } from '@nudge/client';
+import { router } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, type IconName, space, stickerLabel, Text, useAnnouncement } from '@/design';
+import { useAction, useEngine, useEngineState } from '@/engine';
+import { t } from '@/locale';
+import { reportError } from '@/platform/errors';
+import { ringText } from '@/platform/notice-text';
+import { unlockSound, useSoundBlocked } from '@/platform/sound';
+import { Doorstep } from './Doorstep';
+import { closeAnswers, offerAnswers, setAside } from './stage';
+import { useKnockHaptics } from './useKnockHaptics';
+
+const WORDY_FROM = 100;
+
+/** Photos and voice wait for the thread, so here they are only named. */
+function attachmentOf({ content }: Ring): { icon: IconName; name: string } | undefined {
+  if (content?.kind === 'photo') return { icon: 'photo', name: t('Photo') };
+  if (content?.kind === 'voice') return { icon: 'mic', name: t('Voice nudge') };
+  if (content?.kind === 'sticker') {
+    return { icon: 'sticker', name: t('Sticker: {{name}}', { name: stickerLabel(content.stickerId) }) };
+  }
+  return undefined;
+}
+
+function explanationOf(ring: Ring): string {
+  if (ring.subject === 'test') return ringText(ring).body;
+  if (ring.content?.kind === 'unreadable' && ring.content.reason === 'other_device') {
+    return t('It was sent before this device signed in, so it cannot be read here.');
+  }
+  return t('Something urgent arrived. Update Urgent Nudge to read it.');
+}
+
+export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
+  const engine = useEngine();
+  const queued = useEngineState((state) => state.rings.length - 1);
+  const soundBlocked = useSoundBlocked();
+  const { run: acknowledge, error } = useAction(async () => {
+    // Chosen first, so that the app does not show through between the ring and the answers.
+    if (ring.subject === 'nudge' && queued === 0) offerAnswers(ring);
+    await engine.ringing.acknowledge(ring);
+  }, closeAnswers);
+  const { title, body, href } = ringText(ring);
+  const attachment = attachmentOf(ring);
+  const wordy = (ring.text?.length ?? 0) >= WORDY_FROM;
+  const touched = useRef(false);
+  useKnockHaptics();
+  useAnnouncement(`${title}. ${body}`);
+
+  function markSeen(): void {
+    if (touched.current || ring.subject !== 'nudge') return;
+    touched.current = true;
+    engine.nudges.markSeen(ring.id).catch(reportError);
+  }
+
+  function openInApp(): void {
+    markSeen();
+    setAside(engine.getState().rings.filter(({ subject }) => subject === 'nudge'));
+    router.navigate(href);
+  }
+
+  return (
+    <Doorstep
+      testID="incoming-urgent"
+      mascot={ring.mascot}
+      pose="knock-loop"
+      wordy={wordy}
+      onTouch={markSeen}
+      above={
+        <View style={styles.line}>
+          <Icon name="bell-ring" color="onUrgent" filled />
+          <Text variant="heading" color="onUrgent">
+            {t('Urgent')}
+          </Text>
+        </View>
+      }
+      actions={
+        <>
+          {error !== undefined && (
+            <Text role="alert" strong color="onUrgent" align="center">
+              {error}
+            </Text>
+          )}
+          {queued > 0 && (
+            <Text variant="label" strong color="onUrgent" align="center">
+              {t('{{count}} more are ringing', { count: queued, one: '{{count}} more is ringing' })}
+            </Text>
+          )}
+          <Button label={t('Acknowledge')} icon="check" size="hero" onPress={acknowledge} />
+          {ring.subject === 'nudge' && (
+            <Button label={t('Open in app')} variant="quiet" size="small" onPress={openInApp} />
+          )}
+        </>
+      }
+    >
+      <View role="alert" style={styles.words}>
+        <Text variant="display" heading={1} userText color="onUrgent" align="center" numberOfLines={2}>
+          {ring.subject !== 'test' && ring.from ? ring.from.displayName : title}
+        </Text>
+        {attachment && (
+          <View style={styles.line}>
+            <Icon name={attachment.icon} color="onUrgent" />
+            <Text variant="heading" color="onUrgent" style={styles.shrink}>
+              {attachment.name}
+            </Text>
+          </View>
+        )}
+        {ring.text ? (
+          <Text variant={wordy ? 'body' : 'heading'} userText color="onUrgent" align="center">
+            {ring.text}
+          </Text>
+        ) : (
+          !attachment && (
+            <Text color="onUrgent" align="center">
+              {explanationOf(ring)}
+            </Text>
+          )
+        )}
+      </View>
+      {soundBlocked && (
+        <Button label={t('Turn on the sound')} icon="sound" variant="surface" size="small" onPress={unlockSound} />
+      )}
+    </Doorstep>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+  words: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm },
+});
