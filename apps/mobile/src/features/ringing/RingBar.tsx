@@ -1,7 +1,6 @@
 import type { Ring } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Icon, space, Text, ThemeScope, toast, useTheme } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
@@ -19,22 +18,15 @@ export function RingBar(): ReactElement | null {
   if (stage?.mode !== 'set_aside') return null;
   const { ring } = stage;
   return (
-    <SafeAreaView
-      edges={['top', 'left', 'right']}
-      role="region"
-      aria-label={t('Still ringing')}
-      style={{ backgroundColor: colors.urgent }}
-    >
-      <View style={styles.bar}>
-        <Icon name="bell-ring" color="onUrgent" filled />
-        <Text variant="action" color="onUrgent" numberOfLines={2} style={styles.words}>
-          {t('Urgent from {{name}}', { name: ring.from?.displayName ?? '' })}
-        </Text>
-        <ThemeScope theme="mono">
-          <Button label={t('Acknowledge')} size="small" onPress={() => acknowledge.run(ring)} />
-        </ThemeScope>
-      </View>
-    </SafeAreaView>
+    <View role="region" aria-label={t('Still ringing')} style={[styles.bar, { backgroundColor: colors.urgent }]}>
+      <Icon name="bell-ring" color="onUrgent" filled />
+      <Text variant="action" color="onUrgent" numberOfLines={2} style={styles.words}>
+        {t('Urgent from {{name}}', { name: ring.from?.displayName ?? '' })}
+      </Text>
+      <ThemeScope theme="mono">
+        <Button label={t('Acknowledge')} size="small" onPress={() => acknowledge.run(ring)} />
+      </ThemeScope>
+    </View>
   );
 }
 

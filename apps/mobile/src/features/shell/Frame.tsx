@@ -4,7 +4,7 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { size, useTheme, useWide } from '@/design';
 import { useEngine, useEngineState } from '@/engine';
 import { CircleScreen } from '@/features/circle';
-import { RingOverlay } from '@/features/ringing';
+import { RingBar, RingOverlay } from '@/features/ringing';
 import { SosBar } from '@/features/sos';
 import { notePresence } from '@/platform/person-present';
 import { Boundary } from './Boundary';
@@ -37,6 +37,7 @@ export function Frame(): ReactElement {
     <View style={styles.fill} onTouchStart={notePresence}>
       <Pinned>
         <Boundary>{signedIn && <SosBar />}</Boundary>
+        <Boundary>{signedIn && <RingBar />}</Boundary>
       </Pinned>
       {/* Its own provider, so that screens below the bar leave no second gap for the status bar. */}
       <SafeAreaProvider>
