@@ -3,7 +3,8 @@ import type { Context } from '../../context.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { transact } from '../../infra/db/transaction.ts';
 import type { Job } from '../../infra/scheduler/scheduler.ts';
-import { raiseMissedCheckIns, sendersAndCircles } from '../sos/index.ts';
+import { withContacts } from '../circle/index.ts';
+import { raiseMissedCheckIns } from '../sos/index.ts';
 import { nextDaily } from './deadlines.ts';
 import { moveDeadline, readTimers, warn } from './store.ts';
 
@@ -16,7 +17,7 @@ async function runDue(context: Context): Promise<boolean> {
   );
   if (due.length === 0) return false;
   const userIds = due.map((row) => row.user_id);
-  const lock = (db: Queryable): Promise<string[]> => sendersAndCircles(db, userIds);
+  const lock = (db: Queryable): Promise<string[]> => withContacts(db, userIds);
   await transact(context, { lock, sos: true }, async (tx) => {
     // Read again under the lock, since a check-in or another node may have come first.
     const woken = (await readTimers(tx, userIds)).filter((timer) => fromTimestamp(timer.wakeAt) <= tx.now);

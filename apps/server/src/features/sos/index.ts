@@ -6,7 +6,6 @@ import { sosJobs } from './timers.ts';
 import { readPings, readSosEvents, sosSnapshot } from './views.ts';
 
 export { raiseMissedCheckIns } from './lifecycle.ts';
-export { sendersAndCircles } from './locks.ts';
 
 const calls = {
   start_sos: start,

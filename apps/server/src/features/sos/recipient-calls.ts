@@ -3,9 +3,10 @@ import type { Caller, Handler } from '../../feature.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { type Transaction, transact } from '../../infra/db/transaction.ts';
 import { noticePush } from '../../infra/push/queue.ts';
+import { withContacts } from '../circle/index.ts';
 import { announceToRecipients, escalate } from './escalation.ts';
-import { senderSharingWith, sendersAndCircles } from './locks.ts';
 import { type Round, sosPush } from './pushes.ts';
+import { senderSharingWith } from './sharing.ts';
 
 interface Recipient extends Round {
   active: boolean;
@@ -55,8 +56,7 @@ export const confirm: Handler<'confirm_sos'> = async ({ context, caller, input: 
 
 export const respond: Handler<'respond_sos'> = async ({ context, caller, input: { sosId, responding, response } }) => {
   const { userId } = caller;
-  const lock = async (db: Queryable): Promise<string[]> =>
-    sendersAndCircles(db, await senderSharingWith(db, sosId, userId));
+  const lock = async (db: Queryable): Promise<string[]> => withContacts(db, await senderSharingWith(db, sosId, userId));
   await transact(context, { caller, lock, sos: true }, async (tx) => {
     const recipient = await readRecipient(tx, sosId, userId);
     if (!recipient.active) return;

@@ -1,14 +1,15 @@
 import { forDevice, fromTimestamp, PagerError } from '@nudge/protocol';
 import type { Caller, Handler } from '../../feature.ts';
 import { type Scope, transact } from '../../infra/db/transaction.ts';
+import { withContacts } from '../circle/index.ts';
 import { escalate } from './escalation.ts';
 import { endSos, startSos } from './lifecycle.ts';
-import { senderSharingWith, sendersAndCircles } from './locks.ts';
+import { senderSharingWith } from './sharing.ts';
 
 const withCircle = (caller: Caller): Scope => ({
   caller,
   sos: true,
-  lock: (db) => sendersAndCircles(db, [caller.userId]),
+  lock: (db) => withContacts(db, [caller.userId]),
 });
 
 export const start: Handler<'start_sos'> = async ({ context, caller, input: { sosId, sealed, writtenAt } }) => {

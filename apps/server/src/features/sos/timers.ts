@@ -3,8 +3,8 @@ import type { Context } from '../../context.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { transact } from '../../infra/db/transaction.ts';
 import type { Job } from '../../infra/scheduler/scheduler.ts';
+import { withContacts } from '../circle/index.ts';
 import { escalate } from './escalation.ts';
-import { sendersAndCircles } from './locks.ts';
 
 export const SOS_TIMERS = 'sos-timers';
 
@@ -23,7 +23,7 @@ async function runDue(context: Context): Promise<boolean> {
   );
   if (due.length === 0) return false;
   const senderIds = due.map((sos) => sos.sender_id);
-  const lock = (db: Queryable): Promise<string[]> => sendersAndCircles(db, senderIds);
+  const lock = (db: Queryable): Promise<string[]> => withContacts(db, senderIds);
   await transact(context, { lock, sos: true }, async (tx) => {
     const stillDue = await tx.query<{ id: string }>(
       'select id from sos_events where id = any($1) and next_alert_at <= $2',

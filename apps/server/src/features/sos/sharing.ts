@@ -1,14 +1,5 @@
 import type { Queryable } from '../../infra/db/database.ts';
 
-/** The senders and their circles: all whose logs a round of their SOS can reach. */
-export async function sendersAndCircles(db: Queryable, senderIds: readonly string[]): Promise<string[]> {
-  const rows = await db.query<{ other_id: string }>(
-    "select other_id from connections where owner_id = any($1) and state = 'accepted'",
-    [senderIds],
-  );
-  return [...senderIds, ...rows.map((row) => row.other_id)];
-}
-
 /** The SOS's sender, if it is shared with this user. It is the same for an unknown id as for one not alerted yet. */
 export async function senderSharingWith(db: Queryable, sosId: string, userId: string): Promise<string[]> {
   const rows = await db.query<{ sender_id: string }>(
