@@ -1,0 +1,8 @@
+export type { RecordedAlerts, RecordedRing } from './fakes/alerts.ts';
+export type { FakeLocation, Place } from './fakes/location.ts';
+export type { Fault, FaultyNetwork, Traffic } from './fakes/network/index.ts';
+export type { Device, DeviceOptions } from './world/device.ts';
+export { type Evidence, findLeaks, readFolder } from './world/leaks.ts';
+export { startWorld } from './world/start-world.ts';
+export { until } from './world/until.ts';
+export { World } from './world/world.ts';
