@@ -55,7 +55,7 @@ begin
   if sends is not null then
     with judged as materialized (
       select s.*, s.urgent and c.may_ring as rings, cardinality(me.device_ids) > 1 as has_siblings,
-        case when known.id is not null then nudge_status(known) end as status,
+        case when known.id is not null then json_build_array(nudge_status(known), known.keys) end as first_time,
         case
           when (s.device = any(me.device_ids) and not me.suspended) is not true then device_refusal(s.sender, s.device)
           when known.sender_id = s.sender and known.recipient_id = s.recipient then 'repeat'
@@ -83,7 +83,7 @@ begin
       select id, sender, recipient, at, urgent, rings, kind, envelope, keys from judged where outcome = 'accepted'
     )
     select
-      json_agg(json_build_array(item, outcome, rings, status,
+      json_agg(json_build_array(item, outcome, rings, first_time,
         case when outcome = 'rate_limited' then urgent_allowed_at(sender, recipient, urgent_per_hour) end)),
       array_agg((item, recipient, 'nudge.received', id)::nudge_event) filter (where outcome = 'accepted')
         || array_agg((item, sender, 'nudge.sent', id)::nudge_event) filter (where outcome = 'accepted' and has_siblings),

@@ -27,3 +27,11 @@ export function httpCaller(url: string, token?: string, headers: Record<string, 
     return checkedOutput(name, body);
   };
 }
+
+/** `ok`, or the code that the call was refused with. */
+export function codeOf(call: Promise<unknown>): Promise<string> {
+  return call.then(
+    () => 'ok',
+    (error) => (error instanceof PagerError ? error.code : Promise.reject(error)),
+  );
+}

@@ -5,6 +5,7 @@ import {
   type NudgeStatus,
   PagerError,
   type ReceiptState,
+  type Sealed,
   type ServerErrorCode,
   timings,
   toTimestamp,
@@ -34,12 +35,16 @@ export interface Answer {
   refusal?: PagerError;
   /** Of each nudge that was the caller's to send or to move on. */
   statuses: Map<string, NudgeStatus>;
+  /** For a repeated send, the devices that can open what was stored the first time. */
+  sealedFor?: string[];
 }
 
 type Outcome = 'accepted' | 'repeat' | ServerErrorCode;
 
+type Known = [status: StatusRow, keys: Sealed['keys'] | null];
+
 interface Result {
-  sent: [item: number, outcome: Outcome, rings: boolean, known: StatusRow | null, allowedAt: string][] | null;
+  sent: [item: number, outcome: Outcome, rings: boolean, known: Known | null, allowedAt: string][] | null;
   stepped: [item: number, nudgeId: string, refusal: DeviceRefusal | null, status: StatusRow | null][] | null;
   logged:
     | [userId: string, seq: number, type: 'nudge.received' | 'nudge.sent' | 'nudge.status', nudgeId: string][]
@@ -103,7 +108,8 @@ async function applyBatch(context: Context, items: Item[]): Promise<Answer[]> {
       answer.refusal = refusalOf(outcome, allowedAt, now);
       continue;
     }
-    const status = known ? toStatus(known) : { rings, ...fresh };
+    if (known) answer.sealedFor = Object.keys(known[1] ?? {});
+    const status = known ? toStatus(known[0]) : { rings, ...fresh };
     const { id, recipientId, kind, urgent, sealed } = send;
     answer.statuses.set(id, status);
     accepted.set(id, { id, senderId: caller.userId, recipientId, kind, urgent, sealed, status });

@@ -1,24 +1,26 @@
 import { isFurther, type NudgeStatus, PagerError, type ReceiptState } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import { type Handler, perContext } from '../../feature.ts';
-import { createNudgeBatcher, type Item } from './batch.ts';
+import { type Answer, createNudgeBatcher, type Item } from './batch.ts';
 
 const batcherOf = perContext(createNudgeBatcher);
 
-async function submit(context: Context, item: Item): Promise<Map<string, NudgeStatus>> {
-  const { refusal, statuses } = await batcherOf(context)(item);
-  if (refusal) throw refusal;
-  return statuses;
+async function submit(context: Context, item: Item): Promise<Answer> {
+  const answer = await batcherOf(context)(item);
+  if (answer.refusal) throw answer.refusal;
+  return answer;
 }
 
-function statusOf(statuses: Map<string, NudgeStatus>, nudgeId: string): { status: NudgeStatus } {
+function statusOf({ statuses }: Answer, nudgeId: string): { status: NudgeStatus } {
   const status = statuses.get(nudgeId);
   if (!status) throw new PagerError('not_found');
   return { status };
 }
 
-export const sendNudge: Handler<'send_nudge'> = async ({ context, caller, input }) =>
-  statusOf(await submit(context, { caller, send: input }), input.id);
+export const sendNudge: Handler<'send_nudge'> = async ({ context, caller, input }) => {
+  const answer = await submit(context, { caller, send: input });
+  return { ...statusOf(answer, input.id), sealedFor: answer.sealedFor };
+};
 
 export const cancelNudge: Handler<'cancel_nudge'> = async ({ context, caller, input: { nudgeId } }) =>
   statusOf(await submit(context, { caller, steps: [{ id: nudgeId, state: 'cancelled' }] }), nudgeId);
@@ -29,5 +31,5 @@ export const sendReceipts: Handler<'send_receipts'> = async ({ context, caller, 
     if (isFurther(state, furthest.get(nudgeId) ?? 'sent')) furthest.set(nudgeId, state);
   }
   const steps = Array.from(furthest, ([id, state]) => ({ id, state }));
-  return { applied: [...(await submit(context, { caller, steps })).keys()] };
+  return { applied: [...(await submit(context, { caller, steps })).statuses.keys()] };
 };
