@@ -1,0 +1,58 @@
+import { type Cursor, SECOND, type SosPing, type SyncPage } from '@nudge/protocol';
+import type { Change } from '../cache/cache.ts';
+import type { Core } from '../core.ts';
+import { applyEvents, applyPing } from './apply-events.ts';
+
+type Parts = Pick<Core, 'cache' | 'session' | 'time'>;
+
+const OFFSET_TOLERANCE = 2 * SECOND;
+
+const isBehind = (page: Cursor, held: Cursor | null): boolean => held?.epoch === page.epoch && page.seq < held.seq;
+
+/** Socket, poll and push all end here, at one cursor, so nothing is missed and nothing is applied twice. */
+export function applyPage(
+  { cache, session, time }: Parts,
+  page: SyncPage,
+  deviceId: string,
+  asked: Cursor | null,
+): Promise<boolean> {
+  return cache.write(async (change: Change) => {
+    const { docs } = change;
+    if (docs.session?.deviceId !== deviceId || session.identity?.deviceId !== deviceId) return true;
+    const held = docs.cursor;
+    const isSnapshot = page.after === null;
+    const isSameEpoch = held?.epoch === page.cursor.epoch;
+    if (page.after !== null && !(held && isSameEpoch && page.after <= held.seq)) return false;
+    // A snapshot is behind us either because the server lost history or because a newer page overtook it.
+    if (isSnapshot && isBehind(page.cursor, held) && !isBehind(page.cursor, asked)) return true;
+
+    const isRewound = isSnapshot && held !== null && (!isSameEpoch || isBehind(page.cursor, held));
+    const context = { change, sealer: session.sealer, isSnapshot, isFirst: held === null, isRewound };
+    await applyEvents(context, isSnapshot ? page.events : page.events.filter(({ seq }) => seq > (held?.seq ?? 0)));
+    for (const ping of page.pings ?? []) applyPing(context, ping);
+
+    if (isSnapshot || page.cursor.seq > (held?.seq ?? 0)) docs.cursor = page.cursor;
+    if (Math.abs(docs.clockOffset - time.offset) > OFFSET_TOLERANCE) docs.clockOffset = time.offset;
+    return true;
+  });
+}
+
+export function applyLivePing({ cache, session }: Parts, ping: SosPing): Promise<void> {
+  return cache.write((change) => {
+    if (session.identity) applyPing({ change, sealer: session.sealer }, ping);
+  });
+}
+
+/** Tries again what an earlier release could not read. */
+export async function rereadUnread({ cache, session }: Parts): Promise<void> {
+  if (cache.docs.unread.length === 0 || !session.identity) return;
+  await cache.write((change) => {
+    const { unread } = change.docs;
+    change.docs.unread = [];
+    return applyEvents(
+      { change, sealer: session.sealer, isSnapshot: false, isFirst: false, isRewound: false },
+      unread,
+      false,
+    );
+  });
+}
