@@ -2,16 +2,15 @@ import type { Ring } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Screen, Text, useAnnouncement } from '@/design';
-import { useEngine, useEngineState } from '@/engine';
+import { useEngineState } from '@/engine';
 import { formatClock, t } from '@/locale';
 import { AnswerButtons } from './AnswerButtons';
 import { TimeLeft } from './TimeLeft';
 import { useAnswers } from './useAnswers';
 
 export function CheckInRingScreen({ ring }: { ring: Ring }): ReactElement {
-  const engine = useEngine();
-  const dueAt = useEngineState((state) => state.checkIn?.dueAt);
-  const answers = useAnswers(() => engine.ringing.acknowledge(ring));
+  const dueAt = useEngineState(({ checkIn }) => (checkIn?.id === ring.id ? checkIn.dueAt : undefined));
+  const answers = useAnswers();
   const title = t('Are you all right?');
   useAnnouncement(title);
   return (

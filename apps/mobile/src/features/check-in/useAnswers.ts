@@ -10,13 +10,10 @@ export interface Answers {
   stop: () => void;
 }
 
-export function useAnswers(afterwards?: () => Promise<void>): Answers {
+export function useAnswers(): Answers {
   const { checkIn } = useEngine();
   const answer = useAction(
-    async (send: () => Promise<void>) => {
-      await send();
-      await afterwards?.();
-    },
+    (send: () => Promise<void>) => send(),
     (message) => toast(message, 'error'),
   );
   return {
