@@ -1,5 +1,5 @@
-export type { RecordedAlerts, RecordedRing } from './fakes/alerts.ts';
-export type { FakeLocation, Place } from './fakes/location.ts';
+export { RecordedAlerts, type RecordedRing } from './fakes/alerts.ts';
+export { FakeLocation, type Place } from './fakes/location.ts';
 export type { Fault, FaultyNetwork, Traffic } from './fakes/network/index.ts';
 export type { Device, DeviceOptions } from './world/device.ts';
 export { type Evidence, findLeaks, readFolder } from './world/leaks.ts';
