@@ -1,4 +1,4 @@
-import type { Cancel, Engine, EngineState } from '@nudge/client';
+import type { Cancel, Engine } from '@nudge/client';
 import { router } from 'expo-router';
 import { alerts } from './alerts.web';
 import { type Owner, queuedReceipts, sendQueuedReceipts, writeOwner } from './browser/ledger';
@@ -8,9 +8,11 @@ import { registerServiceWorker, withRegistration } from './browser/registration'
 import { subscribe, unsubscribe } from './browser/subscription';
 import { clock } from './clock';
 import { reportError } from './errors';
+import { follow } from './follow';
 import { onSoundChange, preloadSounds } from './sound.web';
 
 let subscribed = false;
+const changeListeners = new Set<() => void>();
 let refresh: (() => Promise<void>) | undefined;
 
 /** `local`: pushes come over the socket, so only while a tab is open. */
@@ -18,23 +20,20 @@ export function webPushState(): 'subscribed' | 'local' {
   return subscribed ? 'subscribed' : 'local';
 }
 
+/** The permission to notify or the subscription may have changed. */
+export function onWebPushChange(listener: () => void): Cancel {
+  changeListeners.add(listener);
+  return () => changeListeners.delete(listener);
+}
+
+function announceChange(): void {
+  for (const listener of changeListeners) listener();
+}
+
 /** Call it from a tap: browsers ask at no other time. */
 export async function askToNotify(): Promise<void> {
   if ('Notification' in window) await Notification.requestPermission();
   await refresh?.();
-}
-
-/** Runs now, and again whenever one of the selected values has changed. */
-function follow(engine: Engine, select: (state: EngineState) => unknown[], work: () => Promise<unknown>): Cancel {
-  let last: unknown[] | undefined;
-  function check(): void {
-    const next = select(engine.getState());
-    if (last?.every((value, index) => value === next[index])) return;
-    last = next;
-    work().catch(reportError);
-  }
-  check();
-  return engine.subscribe(check);
 }
 
 function ownerOf(engine: Engine): Owner | null {
@@ -61,6 +60,7 @@ async function registerAddress(engine: Engine, registering: Promise<ServiceWorke
   const address = registration && key ? await subscribe(registration, key) : null;
   if (engine.getState().me?.deviceId !== me.deviceId) return;
   subscribed = address !== null;
+  announceChange();
   await engine.account.updateDevice({ push: address ?? local });
 }
 
@@ -92,6 +92,7 @@ export function startPush(engine: Engine): Cancel {
   const listening = new AbortController();
   const registering = registerServiceWorker();
   refresh = async () => {
+    announceChange();
     await registering;
     engine.wake();
     await registerAddress(engine, registering);

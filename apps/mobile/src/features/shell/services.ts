@@ -1,4 +1,6 @@
 import type { Cancel, Engine } from '@nudge/client';
+import { startCrashReports } from '@/features/crashes';
+import { startPagerCheck } from '@/features/pager-check';
 import { isInFront, onFrontChange } from '@/platform/front';
 import { startPush } from '@/platform/push';
 
@@ -10,7 +12,7 @@ function stayConnected(engine: Engine): Cancel {
 }
 
 /** What runs for as long as the app has a screen, signed in or not. */
-const services: ((engine: Engine) => Cancel)[] = [stayConnected, startPush];
+const services: ((engine: Engine) => Cancel)[] = [stayConnected, startCrashReports, startPush, startPagerCheck];
 
 export function startServices(engine: Engine): Cancel {
   const stops = services.map((start) => start(engine));

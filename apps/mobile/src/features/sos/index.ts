@@ -4,6 +4,7 @@ export { useEmergencyNumber } from './calling/emergency-number';
 export { SosHoldButton } from './hold/SosHoldButton';
 export { IncomingSosScreen } from './incoming/IncomingSosScreen';
 export { SosRingScreen } from './incoming/SosRingScreen';
+export { LocationAccessRow } from './location/LocationAccessRow';
 export { useSosRecipients } from './own/useSosRecipients';
 export { SosBar } from './SosBar';
 export { SosScreen } from './SosScreen';

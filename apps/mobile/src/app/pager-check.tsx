@@ -1,0 +1,1 @@
+export { PagerCheckScreen as default } from '@/features/pager-check';

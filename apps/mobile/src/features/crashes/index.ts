@@ -1,0 +1,2 @@
+export { CrashReportsRow } from './CrashReportsRow';
+export { startCrashReports } from './reporter';
