@@ -1,9 +1,10 @@
 import { createHmac } from 'node:crypto';
+import { timings } from '@nudge/protocol';
 import type { Config } from './config.ts';
 import type { Feature } from './feature.ts';
 import { createTokens, type Tokens } from './infra/auth/tokens.ts';
 import { type Clock, systemClock } from './infra/clock.ts';
-import { type Database, openDatabase } from './infra/db/database.ts';
+import { type Database, openDatabase, type PoolLimits } from './infra/db/database.ts';
 import { migrate } from './infra/db/migrate.ts';
 import { sharedSecret } from './infra/db/secrets.ts';
 import { createLog, type Log, type LogStream } from './infra/log.ts';
@@ -65,12 +66,12 @@ export async function createContext(options: ContextOptions): Promise<Context> {
   const clock = overrides.clock ?? systemClock;
   const log = createLog(overrides.logStream ?? process.stderr, clock);
 
-  function openPool(connections: number): Database {
-    const pool = openDatabase(databaseUrl, connections, log);
+  function openPool(limits: PoolLimits): Database {
+    const pool = openDatabase(databaseUrl, limits, log);
     onClose(pool.close);
     return pool;
   }
-  const db = openPool(12);
+  const db = openPool({ connections: 12 });
   await migrate(db, migrations);
 
   const hashKey = await sharedSecret(db, 'hash');
@@ -82,8 +83,8 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     clock,
     log,
     db,
-    sosDb: openPool(4),
-    nudgeDb: openPool(1),
+    sosDb: openPool({ connections: 4, timeoutMs: timings.callTimeout }),
+    nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout }),
     hub: new Hub(() => context, { databaseUrl, log }),
     scheduler: createScheduler(clock, log),
     pending: new PendingWork(),

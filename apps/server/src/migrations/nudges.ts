@@ -88,7 +88,7 @@ begin
       array_agg((item, recipient, 'nudge.received', id)::nudge_event) filter (where outcome = 'accepted')
         || array_agg((item, sender, 'nudge.sent', id)::nudge_event) filter (where outcome = 'accepted' and has_siblings),
       jsonb_agg(nudge_push(id, case when rings then 'urgent' else 'normal' end, sender, recipient, at, at + ring, null))
-        filter (where outcome = 'accepted' and exists (select from devices where user_id = recipient and push is not null)),
+        filter (where outcome = 'accepted' and (select true from devices where user_id = recipient and push is not null limit 1)),
       array_agg(media) filter (where outcome = 'accepted' and media is not null),
       array_agg(id) filter (where outcome = 'accepted' and media is not null)
     into sent, send_events, send_pushes, claims, claimants from judged;

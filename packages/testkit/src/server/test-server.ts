@@ -38,6 +38,8 @@ export interface TestServer {
   sql<Row = Record<string, unknown>>(statement: string, params?: unknown[]): Promise<Row[]>;
   /** Every row of every table as text, by table. */
   dump(): Promise<Record<string, string[]>>;
+  /** How many statements are waiting for a lock, for tests that hold one to stage a race. */
+  lockWaits(): Promise<number>;
   /** A new account with one device, whose cursor is up to date. */
   signUp(name: string, email?: string): Promise<RawDevice>;
   /** Another device of the same account. */
@@ -112,6 +114,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         dump[name] = rows.map(({ row }) => row);
       }
       return dump;
+    },
+    async lockWaits(): Promise<number> {
+      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      return (await server.sql(waiting)).length;
     },
     signUp: (name, email = `${randomBytes(6).toString('hex')}@example.org`) => signIn(email, name),
     addDevice: ({ email }) => signIn(email),

@@ -185,6 +185,18 @@ describe('devices', () => {
     expect((await server.addDevice(sam)).pagerId).toBe(sam.pagerId);
   });
 
+  test('a write that was waiting when its device was revoked is refused', async () => {
+    const sam = await server.signUp('Sam');
+    let writing;
+    await server.context.db.atomically(async (db) => {
+      await db.query(`update user_states set device_ids = '{}' where user_id = $1`, [sam.userId]);
+      await db.query('update devices set revoked_at = created_at where id = $1', [sam.deviceId]);
+      writing = codeOf(sam.call('update_profile', { displayName: 'Late' }));
+      await expect.poll(server.lockWaits).toBe(1);
+    });
+    expect(await writing).toBe('device_revoked');
+  });
+
   test('a ninth device has to choose one to sign out', async () => {
     const sam = await server.signUp('Sam');
     for (let count = 1; count < limits.devicesPerUser; count++) await server.addDevice(sam);

@@ -160,8 +160,7 @@ describe('sending', () => {
       await db.query('select from user_states where user_id = $1 for update', [maya.userId]);
       await db.query(`update connections set state = 'removed' where $1 in (owner_id, other_id)`, [maya.userId]);
       sending = codeOf(sam.call('send_nudge', sam.nudgeFor(maya)));
-      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-      await expect.poll(() => server.sql(waiting)).toHaveLength(1);
+      await expect.poll(server.lockWaits).toBe(1);
     });
     expect(await sending).toBe('not_connected');
   });

@@ -62,12 +62,16 @@ describe('the log', () => {
     expect((await maya.sync()).map((event) => event.seq)).toEqual(expected);
   });
 
-  test('nudges are not read once the connection has ended', async () => {
+  test('nudges are not read once the connection has ended, and are again if it comes back', async () => {
     const { sam, maya } = await pair();
-    await sam.nudge(maya);
+    const id = await sam.nudge(maya);
     await sam.call('remove_contact', { userId: maya.userId });
     expect((await maya.sync()).map((event) => event.type)).toEqual(['connection.changed']);
     expect(nudgeIds(await maya.snapshot())).toEqual([]);
+
+    await maya.call('send_request', { pagerId: sam.pagerId });
+    await sam.call('respond_request', { userId: maya.userId, accept: true });
+    expect(nudgeIds(await maya.sync())).toEqual([id]);
   });
 });
 

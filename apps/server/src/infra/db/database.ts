@@ -46,8 +46,20 @@ function queryable(target: pg.Pool | pg.PoolClient): Queryable {
   };
 }
 
-export function openDatabase(url: string, connections: number, log: Log): Database {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: connections, min: 1, idleTimeoutMillis: 60 * SECOND });
+export interface PoolLimits {
+  connections: number;
+  /** Gives up on a statement, and its connection, when a database that vanished leaves it unanswered. */
+  timeoutMs?: number;
+}
+
+export function openDatabase(url: string, { connections, timeoutMs }: PoolLimits, log: Log): Database {
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    query_timeout: timeoutMs,
+    max: connections,
+    min: 1,
+    idleTimeoutMillis: 60 * SECOND,
+  });
   const noteLoss = (error: Error): void => log.warn('database connection lost', { error });
   pool.on('error', noteLoss);
   // The pool listens only while a connection is idle, and an error that nobody hears ends the process.

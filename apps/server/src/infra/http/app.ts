@@ -51,6 +51,8 @@ export async function createHttpApp(context: Context, dispatch: Dispatch, webDir
     requestTimeout: 10 * MINUTE,
     trustProxy: config.trustedProxies ?? false,
     return503OnClosing: false,
+    // Some HTTP clients offer an upgrade to HTTP/2 with every request.
+    http: { shouldUpgradeCallback: (request) => request.headers.upgrade?.toLowerCase() === 'websocket' },
     frameworkErrors: (_error, _request, reply) => void refuse(reply, new PagerError('invalid_input')),
   });
   // A page of another origin can post plain text without asking first.

@@ -9,8 +9,8 @@ export interface BusOptions<Message> {
   databaseUrl: string;
   log: Log;
   onMessage(message: Message): void;
-  /** Messages may have been missed. */
-  onReconnect(): void;
+  /** This node or another was cut off for a while, so messages may have been missed. */
+  onGap(): void;
 }
 
 const CHANNEL = 'nudge_nodes';
@@ -22,7 +22,7 @@ const PART = /.{1,7800}/g;
 
 /**
  * Hints from node to node, by NOTIFY after commit. Any of them may be lost.
- * Nodes greet each other, so a node that is alone sends nothing.
+ * Nodes greet each other, so a node that has long been alone sends nothing.
  */
 export class Bus<Message> {
   /** Also the listener's name in `pg_stat_activity`, which is how others know that this node is alive. */
@@ -56,6 +56,7 @@ export class Bus<Message> {
     if (this.#isClosed) return client.end();
     this.#client = client;
     this.#parts = '';
+    this.#peerHeardAt = performance.now();
     this.#timer = setInterval(() => void this.#send('here'), GREETING_INTERVAL);
     await this.#send('new');
   }
@@ -97,8 +98,10 @@ export class Bus<Message> {
     this.#parts = '';
     try {
       for (const message of JSON.parse(json) as (Message | 'new' | 'here')[]) {
-        if (message === 'new') void this.#send('here');
-        else if (message !== 'here') this.#options.onMessage(message);
+        if (message === 'new') {
+          void this.#send('here');
+          this.#options.onGap();
+        } else if (message !== 'here') this.#options.onMessage(message);
       }
     } catch (error) {
       this.#options.log.warn('unreadable message from another node', { error });
@@ -117,7 +120,7 @@ export class Bus<Message> {
   #reconnectSoon(): void {
     if (this.#isClosed) return;
     this.#timer = setTimeout(() => {
-      this.connect().then(this.#options.onReconnect, () => this.#reconnectSoon());
+      this.connect().then(this.#options.onGap, () => this.#reconnectSoon());
     }, RECONNECT_DELAY);
   }
 }

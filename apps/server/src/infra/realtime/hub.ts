@@ -1,4 +1,4 @@
-import { SECOND, type ServerFrame } from '@nudge/protocol';
+import { SECOND, type ServerFrame, toTimestamp } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import { createBatcher } from '../batcher.ts';
 import { Bus } from './bus.ts';
@@ -46,14 +46,14 @@ export class Hub {
     this.#bus = new Bus<Message>({
       ...bus,
       onMessage: (message: Message): void => this.#apply(message),
-      onReconnect: (): void => {
+      onGap: (): void => {
         this.#isPresenceStale = true;
         void this.reconcile();
       },
     });
   }
 
-  /** Whether other nodes have been heard from lately. */
+  /** Whether what this node announces is also sent to others. */
   get hasPeers(): boolean {
     return this.#bus.hasPeers;
   }
@@ -107,9 +107,10 @@ export class Hub {
 
   /** Like `announce`, but sockets on this node that are up to date get the events without a read. */
   deliver(eventsByUser: Map<string, LiveEvent[]>): void {
+    const now = toTimestamp(this.#context().clock.now());
     const heads: Head[] = [];
     for (const [userId, events] of eventsByUser) {
-      for (const subscriber of this.#byUser.get(userId) ?? []) subscriber.deliver(events);
+      for (const subscriber of this.#byUser.get(userId) ?? []) subscriber.deliver(events, now);
       heads.push([userId, events.at(-1)?.seq ?? 0]);
     }
     if (heads.length > 0) void this.#bus.publish({ heads });

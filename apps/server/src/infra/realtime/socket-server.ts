@@ -6,8 +6,8 @@ import type { Context } from '../../context.ts';
 import type { Dispatch } from '../dispatch.ts';
 import { PendingWork } from '../pending-work.ts';
 import { createJoining } from './joining.ts';
+import { Outlet } from './outlet.ts';
 import { SocketSession } from './socket-session.ts';
-import { sayBye } from './subscriber.ts';
 
 export interface SocketServer {
   /** Takes no more sockets or frames. */
@@ -37,7 +37,7 @@ export function serveSockets(http: Server, context: Context, dispatch: Dispatch)
 
   http.on('upgrade', (request, stream, head) => {
     server.handleUpgrade(request, stream, head, (socket) => {
-      const session = new SocketSession(services, socket);
+      const session = new SocketSession(services, new Outlet(socket, stream));
       sessions.add(session);
       socket.on('message', (data) => isReading && session.receive(data.toString()));
       socket.on('pong', () => session.noteLife());
@@ -53,8 +53,8 @@ export function serveSockets(http: Server, context: Context, dispatch: Dispatch)
   const sweep = setInterval(() => {
     for (const session of sessions) {
       const silence = ++session.silentSweeps;
-      if (silence >= (session.hasJoined ? SWEEPS_TO_DROP : SWEEPS_TO_JOIN)) session.socket.terminate();
-      else if (silence === SWEEPS_TO_PING) session.socket.ping();
+      if (silence >= (session.hasJoined ? SWEEPS_TO_DROP : SWEEPS_TO_JOIN)) session.outlet.socket.terminate();
+      else if (silence === SWEEPS_TO_PING) session.outlet.socket.ping();
     }
   }, SWEEP_INTERVAL).unref();
 
@@ -66,12 +66,12 @@ export function serveSockets(http: Server, context: Context, dispatch: Dispatch)
     async close(): Promise<void> {
       clearInterval(sweep);
       const leaving = new PendingWork();
-      for (const { socket } of sessions) {
-        void leaving.track(new Promise((resolve) => socket.once('close', resolve)));
-        sayBye(socket, new PagerError('unavailable', { message: 'The server is restarting.' }));
+      for (const { outlet } of sessions) {
+        void leaving.track(new Promise((resolve) => outlet.socket.once('close', resolve)));
+        outlet.sayBye(new PagerError('unavailable', { message: 'The server is restarting.' }));
       }
       await Promise.race([leaving.settled(), delay(TIME_TO_LEAVE)]);
-      for (const { socket } of sessions) socket.terminate();
+      for (const { outlet } of sessions) outlet.socket.terminate();
       await leaving.settled();
     },
   };

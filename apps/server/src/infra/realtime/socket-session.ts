@@ -7,10 +7,10 @@ import {
   type ServerFrame,
   toTimestamp,
 } from '@nudge/protocol';
-import type { WebSocket } from 'ws';
 import type { Context } from '../../context.ts';
 import { type Dispatch, isCallName, toRefusal } from '../dispatch.ts';
-import { Subscriber, sayBye } from './subscriber.ts';
+import type { Outlet } from './outlet.ts';
+import { Subscriber } from './subscriber.ts';
 
 export interface SocketServices {
   context: Context;
@@ -37,16 +37,16 @@ function parseFrame(text: string): ClientFrame {
 export class SocketSession {
   /** Sweeps since the device last gave a sign of life. Before the join, nothing counts as one. */
   silentSweeps = 0;
-  readonly socket: WebSocket;
+  readonly outlet: Outlet;
   readonly #services: SocketServices;
   #subscriber: Subscriber | null = null;
   /** What arrived while the join's token was being checked. */
   #early: ClientFrame[] | null = null;
   #unanswered = 0;
 
-  constructor(services: SocketServices, socket: WebSocket) {
+  constructor(services: SocketServices, outlet: Outlet) {
     this.#services = services;
-    this.socket = socket;
+    this.outlet = outlet;
   }
 
   get hasJoined(): boolean {
@@ -58,7 +58,7 @@ export class SocketSession {
   }
 
   receive(text: string): void {
-    if (this.socket.readyState !== this.socket.OPEN) return;
+    if (!this.outlet.isOpen) return;
     this.noteLife();
     try {
       this.#handle(parseFrame(text));
@@ -87,11 +87,11 @@ export class SocketSession {
     const { context, join } = this.#services;
     const early: ClientFrame[] = [];
     this.#early = early;
-    this.socket.pause();
-    const caller = await context.tokens.verify(token).finally(() => this.socket.resume());
+    this.outlet.socket.pause();
+    const caller = await context.tokens.verify(token).finally(() => this.outlet.socket.resume());
     if (caller.scope !== 'device') throw new PagerError('unauthorized');
-    if (this.socket.readyState !== this.socket.OPEN) return;
-    this.#subscriber = new Subscriber(context, this.socket, caller, cursor);
+    if (!this.outlet.isOpen) return;
+    this.#subscriber = new Subscriber(context, this.outlet, caller, cursor);
     this.#early = null;
     this.noteLife();
     const joined = join(this.#subscriber);
@@ -101,7 +101,7 @@ export class SocketSession {
 
   async #call(subscriber: Subscriber, { ref, name, input }: Frame<'call'>): Promise<void> {
     const { context, dispatch } = this.#services;
-    if (++this.#unanswered === MOST_UNANSWERED) this.socket.pause();
+    if (++this.#unanswered === MOST_UNANSWERED) this.outlet.socket.pause();
     let reply: ServerFrame;
     try {
       if (isCallName(name) && calls[name].auth === 'none') {
@@ -112,10 +112,10 @@ export class SocketSession {
       reply = { op: 'reply', ref, error: toRefusal(error, context.log, 'socket').body };
     }
     subscriber.send(reply);
-    if (this.#unanswered-- === MOST_UNANSWERED) this.socket.resume();
+    if (this.#unanswered-- === MOST_UNANSWERED) this.outlet.socket.resume();
   }
 
   #refuse(error: unknown): void {
-    sayBye(this.socket, toRefusal(error, this.#services.context.log, 'socket'));
+    this.outlet.sayBye(toRefusal(error, this.#services.context.log, 'socket'));
   }
 }

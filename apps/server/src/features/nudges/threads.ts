@@ -1,6 +1,26 @@
 import { fromTimestamp, timings } from '@nudge/protocol';
 import { eraseEvents, type Transaction } from '../../infra/db/transaction.ts';
 
+const RESUMED_NUDGES = 100;
+
+/**
+ * A device that read its log while the two were apart passed over their last nudges and receipts.
+ * Logging the end of the thread again brings every device to the same view.
+ */
+export async function resumeThread(tx: Transaction, userId: string, otherId: string): Promise<void> {
+  const last = await tx.query<{ id: string; sender_id: string; recipient_id: string; has_siblings: boolean }>(
+    `select id, sender_id, recipient_id,
+       (select cardinality(device_ids) > 1 from user_states where user_id = sender_id) as has_siblings
+     from nudges where sender_id = $1 and recipient_id = $2 or sender_id = $2 and recipient_id = $1
+     order by created_at desc, id desc limit $3`,
+    [userId, otherId, RESUMED_NUDGES],
+  );
+  for (const nudge of last.reverse()) {
+    tx.emit(nudge.recipient_id, 'nudge.received', nudge.id);
+    tx.emit(nudge.sender_id, nudge.has_siblings ? 'nudge.sent' : 'nudge.status', nudge.id);
+  }
+}
+
 /** Silences what is ringing between two people, either way. */
 export async function stopRinging(tx: Transaction, userId: string, otherId: string): Promise<void> {
   const ringing = await tx.query<{ id: string; sender_id: string; recipient_id: string; created_at: string }>(
