@@ -10,3 +10,6 @@ const failure = new Promise<never>((_resolve, reject) => {
 failure.catch(() => {});
 
 Object.assign(globalThis, { databaseWorker: { worker, failure } });
+
+// Otherwise zod tries `eval` with its first schema, which the content security policy reports as a violation.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

@@ -1,5 +1,6 @@
 import type { TestServer } from '@nudge/testkit/server';
 import type { BrowserContext, Locator, Page } from 'playwright-core';
+import { evaluateUntouched } from './speaker.ts';
 import { exactly, phrase } from './text.ts';
 
 /** One browser profile. Its locators find only what is visible, since the screens behind the open one stay mounted. */
@@ -107,12 +108,13 @@ export class Visitor {
 
   /** As when the tab goes to the background, which a headless browser never does by itself. */
   async setHidden(hidden: boolean): Promise<void> {
-    await this.page.evaluate((isHidden) => {
-      Object.defineProperties(document, {
-        hidden: { value: isHidden, configurable: true },
-        visibilityState: { value: isHidden ? 'hidden' : 'visible', configurable: true },
+    await evaluateUntouched(
+      this.page,
+      `Object.defineProperties(document, {
+        hidden: { value: ${hidden}, configurable: true },
+        visibilityState: { value: '${hidden ? 'hidden' : 'visible'}', configurable: true },
       });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, hidden);
+      document.dispatchEvent(new Event('visibilitychange'))`,
+    );
   }
 }
