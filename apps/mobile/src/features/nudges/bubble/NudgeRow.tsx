@@ -23,35 +23,39 @@ export const NudgeRow = memo(function NudgeRow({ nudge, name, connected, offersA
   const engine = useEngine();
   const sent = nudge.direction === 'sent';
   const late = nudge.createdAt - nudge.writtenAt > MINUTE;
+  const acknowledgeable = connected && canAcknowledge(nudge);
   return (
     <View
       testID="nudge"
       role="article"
       aria-label={sent ? t('From you') : t('From {{name}}', { name })}
-      style={[styles.row, sent ? styles.sent : styles.received]}
+      style={styles.row}
     >
-      <Bubble nudge={nudge} name={name} />
-      {late && (
-        <Text variant="caption" strong color="inkMuted" style={styles.inset}>
-          {t('Written {{when}}', { when: formatDayAndClock(nudge.writtenAt, engine.now()) })}
-        </Text>
-      )}
-      <View style={[styles.facts, styles.inset, sent && styles.factsAtEnd]}>
-        <Text variant="caption" color="inkMuted">
-          {formatClock(nudge.createdAt)}
-        </Text>
-        <StatusLine nudge={nudge} name={name} />
-        {connected && canCancel(nudge) && <CancelButton nudge={nudge} />}
+      <View style={[styles.side, sent ? styles.sent : styles.received]}>
+        <Bubble nudge={nudge} name={name} />
+        {late && (
+          <Text variant="caption" strong color="inkMuted" style={styles.inset}>
+            {t('Written {{when}}', { when: formatDayAndClock(nudge.writtenAt, engine.now()) })}
+          </Text>
+        )}
+        <View style={[styles.facts, !acknowledgeable && styles.inset, sent && styles.factsAtEnd]}>
+          {acknowledgeable && <AcknowledgeButton nudge={nudge} />}
+          <Text variant="caption" color="inkMuted">
+            {formatClock(nudge.createdAt)}
+          </Text>
+          <StatusLine nudge={nudge} name={name} />
+          {connected && canCancel(nudge) && <CancelButton nudge={nudge} />}
+        </View>
+        {sent && <Trouble nudge={nudge} name={name} connected={connected} />}
       </View>
-      {sent && <Trouble nudge={nudge} name={name} connected={connected} />}
-      {connected && canAcknowledge(nudge) && <AcknowledgeButton nudge={nudge} />}
       {connected && offersAnswers && <QuickAnswers contactId={nudge.contactId} nudgeId={nudge.id} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  side: { gap: space.xs },
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
   sent: { alignItems: 'flex-end', paddingStart: '14%' },
   received: { alignItems: 'flex-start', paddingEnd: '14%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, maxWidth: '100%' },

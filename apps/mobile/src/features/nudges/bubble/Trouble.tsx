@@ -103,7 +103,7 @@ export function Trouble({ nudge, name, connected }: Props): ReactElement | null 
 const styles = StyleSheet.create({
   note: {
     maxWidth: '100%',
-    flexShrink: 1,
+    marginTop: space.sm,
     gap: space.xs,
     padding: space.md,
     borderWidth: 1.5,

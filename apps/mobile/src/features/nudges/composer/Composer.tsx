@@ -2,7 +2,7 @@ import type { Contact } from '@nudge/client';
 import { countCharacters, limits } from '@nudge/protocol';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Linking, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
-import { ActionSheet, Banner, Chip, IconButton, radius, space, Text, useTheme } from '@/design';
+import { ActionSheet, Banner, IconButton, radius, space, Text, useTheme } from '@/design';
 import { RecordingPanel, StickerSheet } from '@/features/media';
 import { t } from '@/locale';
 import { hasCamera, type Photo, pickPhoto, watchPastedPhotos } from '@/platform/photo';
@@ -10,6 +10,7 @@ import type { Recording } from '@/platform/voice';
 import { AttachmentPreview, Preparing } from './AttachmentPreview';
 import { isDesktop, NudgeInput } from './NudgeInput';
 import { RingForecast } from './RingForecast';
+import { UrgentToggle } from './UrgentToggle';
 import { useComposer } from './useComposer';
 
 interface Props {
@@ -115,13 +116,7 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
             />
             <Counter text={text} />
             <View style={styles.tools}>
-              <Chip
-                label={t('Urgent')}
-                icon="bell"
-                tone="urgent"
-                selected={urgent}
-                onPress={() => change({ urgent: !urgent })}
-              />
+              <UrgentToggle on={urgent} onChange={(on) => change({ urgent: on })} />
               <View style={styles.buttons}>
                 <IconButton icon="sticker" label={t('Stickers')} onPress={() => setOpen('stickers')} />
                 <IconButton
@@ -178,7 +173,7 @@ const styles = StyleSheet.create({
   // It scrolls only where large text and a keyboard leave it too little room.
   composer: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.sm, padding: space.sm },
-  frame: { padding: space.xs, borderWidth: 1.5, borderRadius: radius.sheet },
+  frame: { padding: 6, borderWidth: 1.5, borderRadius: radius.sheet },
   counter: { paddingHorizontal: space.md, paddingBottom: space.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },
   buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },

@@ -1,0 +1,112 @@
+import { expect, test } from 'vitest';
+import { axeViolations, openStage } from './harness/index.ts';
+import { expectStatus, nudgeWith, received, samAndMaya } from './harness/thread.ts';
+import { drawHalves, GPS_MARK, heic, lookAt, withPhoneExif } from './photos/index.ts';
+
+async function choose(visitor, name, buffer) {
+  const [chooser] = await Promise.all([
+    visitor.page.waitForEvent('filechooser'),
+    visitor.button('Add a photo').click(),
+  ]);
+  await chooser.setFiles({ name, buffer, mimeType: `image/${name.split('.')[1]}` });
+}
+
+test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the sender is told why not', async () => {
+  const stage = await openStage();
+  const { sam, maya } = await samAndMaya(stage);
+  await sam.openThread('Maya');
+  let sent = 0;
+
+  async function sendPreviewed() {
+    await sam.button('Photo to send').waitFor();
+    await sam.button('Send').click();
+    const { id, content } = await received(maya, sam, ++sent);
+    const bytes = Buffer.from(await maya.engine.nudges.media(id));
+    expect(bytes.subarray(0, 3).toString('hex')).toBe('ffd8ff');
+    expect(bytes.includes('Exif') || bytes.includes(GPS_MARK)).toBe(false);
+    const look = await lookAt(sam.page, bytes);
+    expect(content).toMatchObject({ kind: 'photo', width: look.width, height: look.height });
+    return look;
+  }
+
+  const sideways = await drawHalves(sam.page, 'image/jpeg', 4032, 3024, 'blue');
+  await choose(sam, 'IMG_1.jpeg', withPhoneExif(sideways));
+  await sam.field('Nudge').fill('The view');
+  await sam.button('Photo to send').waitFor();
+  expect(await axeViolations(sam.page)).toEqual([]);
+  await sam.goHome();
+  await sam.openThread('Maya');
+  expect(await sendPreviewed()).toEqual({ width: 1536, height: 2048, corners: ['red', 'blue'] });
+  await expectStatus(nudgeWith(sam, 'The view'), 'Delivered');
+
+  const seeThrough = await drawHalves(sam.page, 'image/png', 300, 200, 'transparent');
+  await choose(sam, 'logo.png', seeThrough);
+  expect(await sendPreviewed()).toEqual({ width: 300, height: 200, corners: ['red', 'white'] });
+
+  for (const name of ['IMG_2.heic', 'photo.png']) {
+    await choose(sam, name, heic);
+    expect(await sendPreviewed()).toEqual({ width: 1600, height: 1200, corners: ['red', 'blue'] });
+  }
+
+  for (const type of ['paste', 'drop']) {
+    await sam.field('Nudge').evaluate(
+      (field, { type, bytes }) => {
+        const data = new DataTransfer();
+        data.items.add(new File([new Uint8Array(bytes)], 'image.png'));
+        const details = { clipboardData: data, dataTransfer: data, bubbles: true, cancelable: true };
+        field.dispatchEvent(type === 'paste' ? new ClipboardEvent(type, details) : new DragEvent(type, details));
+      },
+      { type, bytes: [...seeThrough] },
+    );
+    expect(await sendPreviewed()).toMatchObject({ width: 300 });
+  }
+
+  await sam.field('Nudge').fill('Still here');
+  for (const [bytes, sentence] of [
+    [Buffer.from('%PDF-1.7\nA letter'), 'That is a PDF file, not a photo.'],
+    [Buffer.from('Only some words'), 'That file is not a photo.'],
+    [sideways.subarray(0, 100), 'That photo is damaged'],
+    [Buffer.alloc(0), 'That file is empty.'],
+    [heic.subarray(0, 200), 'That photo is damaged'],
+  ]) {
+    await choose(sam, 'photo.jpeg', bytes);
+    await sam.text(sentence).waitFor();
+  }
+  expect(await axeViolations(sam.page)).toEqual([]);
+  expect(await sam.field('Nudge').inputValue()).toBe('Still here');
+  expect(await sam.button('Photo to send').count()).toBe(0);
+});
+
+test('an urgent photo is only named while it rings, opens full size in the thread and is released after', async () => {
+  const stage = await openStage();
+  const { sam, maya } = await samAndMaya(stage);
+  await sam.page.evaluate(() => {
+    const held = new Set();
+    const { createObjectURL, revokeObjectURL } = URL;
+    URL.createObjectURL = (blob) => [...held.add(createObjectURL(blob))].at(-1);
+    URL.revokeObjectURL = (url) => held.delete(url) && revokeObjectURL(url);
+    window.held = held;
+  });
+  const decrypted = () => sam.page.evaluate(() => window.held.size);
+  const bytes = await drawHalves(sam.page, 'image/jpeg', 1200, 900, 'blue');
+  await maya.engine.nudges.send(sam.userId, { kind: 'photo', bytes, width: 1200, height: 900 }, { urgent: true });
+  await sam.testId('incoming-urgent').getByText('Photo').waitFor();
+  expect(await decrypted()).toBe(0);
+
+  await sam.button('Open in app').click();
+  const photo = sam.button('Photo from Maya');
+  await expect.poll(() => photo.locator('img').evaluate((image) => image.naturalWidth)).toBe(1200);
+  expect(await axeViolations(sam.page)).toEqual([]);
+  await photo.click();
+  const viewed = sam.role('dialog', 'Photo from Maya').locator('img');
+  await expect.poll(async () => (await viewed.boundingBox())?.width).toBe(390);
+  await sam.button('Zoom in').click();
+  await expect.poll(async () => (await viewed.boundingBox())?.width).toBeGreaterThan(900);
+  expect(await axeViolations(sam.page)).toEqual([]);
+  await sam.page.keyboard.press('Escape');
+  await viewed.waitFor({ state: 'detached' });
+
+  expect(await decrypted()).toBe(1);
+  await sam.goHome();
+  await expect.poll(decrypted).toBe(0);
+});

@@ -1,0 +1,76 @@
+import { limits } from '@nudge/protocol';
+import { BufferSource, Input, MP4 } from 'mediabunny';
+import { expect, test } from 'vitest';
+import { axeViolations, openStage, phrase } from './harness/index.ts';
+import { nudgeWith, passTime, received, samAndMaya, takeClock } from './harness/thread.ts';
+
+test('a voice nudge is recorded, reviewed and sent as AAC-LC in MP4, and plays with progress', async () => {
+  const stage = await openStage();
+  const { sam, maya } = await samAndMaya(stage);
+  await sam.openThread('Maya');
+  await sam.field('Nudge').waitFor();
+  expect(await sam.button('Record voice').count()).toBe(0);
+  await sam.role('switch', 'Urgent').click();
+  await sam.button('Record voice').click();
+  const loudest = () =>
+    sam.testId('level-meter').evaluate((meter) => Math.max(...[...meter.children].map((bar) => bar.clientHeight)));
+  await expect.poll(loudest).toBeGreaterThan(10);
+  await sam.text(/0:(0[2-9]|[1-5]\d).? of/).waitFor();
+  expect(await axeViolations(sam.page)).toEqual([]);
+  await sam.button('Stop recording').click();
+  await sam.button(/^Play voice nudge/).click();
+  await sam.button('Pause').waitFor();
+  await sam.button('Send').click();
+
+  const { id, content, urgent } = await received(maya, sam, 1);
+  const bytes = await maya.engine.nudges.media(id);
+  const file = new Input({ formats: [MP4], source: new BufferSource(bytes) });
+  expect(urgent).toBe(true);
+  expect(await file.getMimeType()).toBe('audio/mp4; codecs="mp4a.40.2"');
+  expect(content.durationMs).toBeGreaterThan(1000);
+  expect(Math.abs((await file.computeDuration()) * 1000 - content.durationMs)).toBeLessThan(100);
+
+  await maya.engine.nudges.send(sam.userId, { kind: 'voice', bytes, durationMs: content.durationMs, text: 'Echo' });
+  const echo = nudgeWith(sam, 'Echo');
+  await echo.getByRole('button', { name: /^Play/ }).click();
+  await echo.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
+  await echo.getByRole('button', { name: /^Play/ }).waitFor();
+  expect(await echo.getByRole('alert').count()).toBe(0);
+
+  const noise = new TextEncoder().encode('This is no recording.');
+  await maya.engine.nudges.send(sam.userId, { kind: 'voice', bytes: noise, durationMs: 3000, text: 'Broken' });
+  await nudgeWith(sam, 'Broken').getByRole('button', { name: /^Play/ }).click();
+  await nudgeWith(sam, 'Broken').getByText('This recording could not be played').waitFor();
+  expect(await axeViolations(sam.page)).toEqual([]);
+});
+
+test('a recording is kept when the limit, a ring or leaving ends it, and a blocked microphone is explained', async () => {
+  const stage = await openStage();
+  const { sam, maya } = await samAndMaya(stage);
+  await takeClock(sam);
+  await sam.openThread('Maya');
+  await sam.role('switch', 'Urgent').click();
+
+  async function ringAndAcknowledge() {
+    await maya.nudge(sam, 'Interrupting', { urgent: true });
+    await sam.button('Acknowledge').click();
+    await sam.button('Done').click();
+  }
+  async function leaveAndReturn() {
+    await sam.goHome();
+    await sam.openThread('Maya');
+  }
+  for (const end of [() => passTime(stage, sam, limits.voiceMs), ringAndAcknowledge, leaveAndReturn]) {
+    await sam.button('Record voice').click();
+    await sam.text(/0:(0[1-9]|[1-5]\d).? of/).waitFor();
+    await end();
+    await sam.button('Remove recording').click();
+  }
+
+  await sam.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+  });
+  await sam.button('Record voice').click();
+  await sam.text(phrase('The microphone is blocked for this site.')).waitFor();
+  await sam.field('Nudge').waitFor();
+});
