@@ -1,12 +1,13 @@
 import { type Engine, openEngine } from '@nudge/client';
 import { engineOptions } from '@/platform/device';
 import { openPorts } from '@/platform/ports';
-import { forgetAccountPreferences } from '@/platform/preferences';
+import { forgetAccountPreferences, reloadPreferences } from '@/platform/preferences';
 
 let opening: Promise<Engine> | undefined;
 
 async function open(): Promise<Engine> {
   const engine = await openEngine(await openPorts(), engineOptions());
+  reloadPreferences();
   let userId = engine.getState().me?.userId;
   engine.subscribe(() => {
     const previous = userId;

@@ -27,6 +27,12 @@ export function setPreference(key: string, value: string | null): void {
   replace(value === null ? others : { ...others, [key]: value });
 }
 
+/** Another tab may have changed them while this one waited for its turn. */
+export function reloadPreferences(): void {
+  loaded = undefined;
+  for (const listener of listeners) listener();
+}
+
 export function forgetAccountPreferences(): void {
   replace(Object.fromEntries(Object.entries(all()).filter(([key]) => key.startsWith('device.'))));
 }

@@ -4,7 +4,7 @@ import { alerts } from './alerts.web';
 import { type Owner, queuedReceipts, sendQueuedReceipts, writeOwner } from './browser/ledger';
 import type { TabRequest } from './browser/messages';
 import { closeAlerts } from './browser/notifications';
-import { registerServiceWorker, withRegistration } from './browser/registration';
+import { registerServiceWorker, registrationIdle, withRegistration } from './browser/registration';
 import { subscribe, unsubscribe } from './browser/subscription';
 import { clock } from './clock';
 import { reportError } from './errors';
@@ -71,6 +71,8 @@ async function answer(engine: Engine, request: TabRequest): Promise<boolean> {
       return true;
     case 'push':
       await engine.ringing.handlePush(request.payload);
+      // A browser adds a notification of its own to a push that ends with none showing.
+      await registrationIdle();
       return alerts.canAlert() && engine.getState().link !== 'offline';
     case 'acknowledge':
       await engine.ringing.acknowledge(request.about);

@@ -12,9 +12,13 @@ declare global {
   var databaseWorker: { worker: Worker; failure: Promise<never> };
 }
 
+let claiming: Promise<void> | undefined;
+
 export async function openSql(): Promise<Sql> {
   const { worker, failure } = databaseWorker;
-  await claimTab(() => worker.terminate());
+  // After a failed try this tab already holds the lock, and would wait for itself.
+  claiming ??= claimTab(() => worker.terminate());
+  await claiming;
   const database = wrap<DatabaseWorker>(worker);
   await Promise.race([database.open(), failure]);
   return (statement, params) => database.run(statement, params);

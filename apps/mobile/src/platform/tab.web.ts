@@ -28,7 +28,7 @@ export function takeOver(): void {
 
 /** Resolves once this tab is the pager. When another takes over, this one lets go and loads again to wait its turn. */
 export function claimTab(letGo: () => void): Promise<void> {
-  return new Promise((claimed) => {
+  return new Promise((claimed, failed) => {
     function request(options: LockOptions): void {
       let held = false;
       navigator.locks
@@ -40,8 +40,9 @@ export function claimTab(letGo: () => void): Promise<void> {
           claimed();
           return new Promise<never>(() => {});
         })
-        .catch(() => {
-          if (!held) return;
+        .catch((error: unknown) => {
+          if (options.signal?.aborted && !held) return;
+          if (!held) return failed(error);
           letGo();
           window.location.reload();
         });

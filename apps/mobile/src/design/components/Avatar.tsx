@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Image, Text as NativeText, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, Text as NativeText, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { roundedFamily } from '../environment/typography';
 import { Icon } from '../icons/Icon';
 import { useTheme } from '../ThemeProvider';
@@ -15,6 +15,9 @@ interface Props {
   emergency?: boolean;
   favourite?: boolean;
 }
+
+/** As text in a page, the initial would count as part of the visible label of the button around it. */
+const drawnByCss = Platform.OS === 'web';
 
 function hash(text: string): number {
   return [...text].reduce((sum, letter) => (sum * 31 + (letter.codePointAt(0) ?? 0)) % 65_521, 0);
@@ -46,9 +49,10 @@ export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favou
         {initial ? (
           <NativeText
             allowFontScaling={false}
+            {...(drawnByCss && { dataSet: { initial } })}
             style={{ fontFamily: roundedFamily, fontSize: size * 0.44, color: colors.ink }}
           >
-            {initial}
+            {drawnByCss ? null : initial}
           </NativeText>
         ) : (
           <Icon name="person" size={size / 2} />

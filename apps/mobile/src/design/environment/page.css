@@ -27,3 +27,7 @@ body {
   outline: none;
   box-shadow: none;
 }
+
+[data-initial]::before {
+  content: attr(data-initial);
+}

@@ -8,9 +8,9 @@ import { RingBar, RingOverlay } from '@/features/ringing';
 import { SosBar } from '@/features/sos';
 import { notePresence } from '@/platform/person-present';
 import { Boundary } from './Boundary';
+import { BrowserPage } from './BrowserPage';
 import { NoticeCards } from './NoticeCards';
 import { CrashedScreen } from './obstacles';
-import { PageTitle } from './PageTitle';
 import { PlainRing } from './PlainRing';
 import { Routes } from './Routes';
 import { startServices } from './services';
@@ -60,7 +60,7 @@ export function Frame(): ReactElement {
       <Boundary fallback={(retry) => <PlainRing onQuiet={retry} />}>
         <RingOverlay />
       </Boundary>
-      <PageTitle />
+      <BrowserPage />
     </View>
   );
 }

@@ -24,3 +24,8 @@ export function withRegistration(work: (registration: ServiceWorkerRegistration)
   if (!('serviceWorker' in navigator)) return;
   queue = queue.then(async () => work(await navigator.serviceWorker.ready)).catch(reportError);
 }
+
+/** Resolves once all that was asked for so far is done. */
+export function registrationIdle(): Promise<void> {
+  return queue;
+}

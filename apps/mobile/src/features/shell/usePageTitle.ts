@@ -1,5 +1,4 @@
 import type { EngineState } from '@nudge/client';
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useEngineState } from '@/engine';
 import { isolate, t } from '@/locale';
@@ -24,8 +23,7 @@ function screenName(path: string, { contacts }: EngineState): string | undefined
 }
 
 /** A tab in the background shows nothing but its title, so that also tells of a ring and of missed nudges. */
-export function PageTitle(): null {
-  const path = usePathname();
+export function usePageTitle(path: string): void {
   const ring = useEngineState((state) => state.rings[0]);
   const name = useEngineState((state) => screenName(path, state));
   const missed = useEngineState((state) => state.contacts.reduce((sum, contact) => sum + contact.missedCount, 0));
@@ -33,5 +31,4 @@ export function PageTitle(): null {
     const title = [name, t('Urgent Nudge')].filter(Boolean).join(' · ');
     document.title = ring ? ringText(ring).title : `${missed > 0 ? `(${missed}) ` : ''}${title}`;
   }, [ring, name, missed]);
-  return null;
 }

@@ -1,4 +1,0 @@
-/** Only a browser has a title to set. */
-export function PageTitle(): null {
-  return null;
-}
