@@ -30,7 +30,11 @@ import { Tasks } from './tasks.ts';
 async function openCore(ports: Ports, options: EngineOptions, onPush: Inbox['push']): Promise<Core> {
   const tasks = new Tasks(ports.clock, (error) => ports.onError(error));
   const time = new ServerTime(ports.clock);
-  const cache = new Cache(ports.sql, () => time.now());
+  const cache = new Cache(
+    ports.sql,
+    () => time.now(),
+    (error) => tasks.report(error),
+  );
   await cache.open();
   time.assumeOffset(cache.docs.clockOffset);
   cache.commits.add(({ effects }) => {

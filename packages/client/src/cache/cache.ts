@@ -38,8 +38,10 @@ export class Cache {
   #turn: Promise<unknown> = Promise.resolve();
   readonly #sql: Sql;
   readonly #now: () => number;
+  readonly #onUnsaved: (error: unknown) => void;
 
-  constructor(sql: Sql, now: () => number) {
+  constructor(sql: Sql, now: () => number, onUnsaved: (error: unknown) => void) {
+    this.#onUnsaved = onUnsaved;
     this.#sql = sql;
     this.#now = now;
   }
@@ -76,14 +78,19 @@ export class Cache {
     return this.#inTurn(() => this.#commit(edit));
   }
 
-  /** For an SOS, which has to go out even when the disk is full: the change then stands in memory until a write works. */
-  writeOrHold(edit: (change: Change) => void, onUnsaved: (error: unknown) => void): Promise<void> {
+  /**
+   * An SOS has to go out and come in even when the disk is full, so a change that touches no nudge then stands in
+   * memory until a write works. `edit` may run twice.
+   */
+  writeOrHold<T>(edit: (change: Change) => T | Promise<T>): Promise<T> {
     return this.#inTurn(() =>
-      this.#commit(edit).catch((error: unknown) => {
+      this.#commit(edit).catch(async (error: unknown) => {
         const change = this.#begin();
-        edit(change);
-        onUnsaved(error);
+        const result = await edit(change);
+        if (change.nudges.changed.size > 0) throw error;
+        this.#onUnsaved(error);
         this.#publish(change);
+        return result;
       }),
     );
   }

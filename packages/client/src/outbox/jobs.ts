@@ -44,6 +44,7 @@ export type JobOf<Type extends Job['type']> = Extract<Job, { type: Type }>;
 /** In order of priority. Each lane keeps its own order, and a stuck one holds up no other. */
 export const LANES = [
   'sos',
+  'pings',
   'answers',
   'urgent',
   'urgent-uploads',
@@ -62,9 +63,10 @@ export function laneOf(job: Job): Lane {
     case 'call':
       return CALL_LANES[job.name];
     case 'sos.start':
-    case 'sos.update':
     case 'sos.resolve':
       return 'sos';
+    case 'sos.update':
+      return 'pings';
     case 'sos.respond':
       return 'answers';
     case 'cancel':

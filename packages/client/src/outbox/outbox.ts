@@ -8,11 +8,14 @@ import { type Handler, type Handlers, type Job, LANES, type Lane, laneOf, type O
 
 /** A lane does not start a job while one of these is in the middle of its own. */
 const YIELDS_TO: Partial<Record<Lane, Lane[]>> = {
+  pings: ['sos'],
   urgent: ['sos'],
   nudges: ['sos', 'urgent'],
   uploads: ['sos', 'urgent'],
   downloads: ['sos', 'urgent'],
 };
+
+const SOS_LANES: Lane[] = ['sos', 'pings', 'answers'];
 
 interface LaneState {
   running: Promise<void> | null;
@@ -130,7 +133,7 @@ export class Outbox {
         return (change: Change) => handler.refused?.(job, (error as PagerError).body, change);
       });
       if (tasks.closed) return;
-      await cache.write(async (change) => {
+      await cache.writeOrHold(async (change) => {
         change.docs.outbox = without(change.docs.outbox, (_, key) => key === turn);
         await outcome?.(change);
       });
@@ -144,7 +147,7 @@ export class Outbox {
 
   #backOff(lane: Lane, askedMs: number | undefined): void {
     const state = this.#lanes[lane];
-    const schedule = lane === 'sos' || lane === 'answers' ? [timings.sosRetry] : timings.outboxBackoff;
+    const schedule = SOS_LANES.includes(lane) ? [timings.sosRetry] : timings.outboxBackoff;
     const scheduled = schedule[Math.min(state.failures++, schedule.length - 1)] ?? 0;
     const delay = askedMs ?? (state.hurried ? 0 : scheduled);
     if (delay === 0) return;

@@ -62,7 +62,7 @@ export class Announcer {
   /** The notice is given before the commit: after a crash between the two it comes again, rather than never. */
   #deliver(): Promise<void> {
     const { cache, ports, tasks } = this.#core;
-    return cache.write(async (change) => {
+    return cache.writeOrHold(async (change) => {
       const nudges = await change.nudges.unalerted();
       const bySender = new Map<string, StoredNudge[]>();
       for (const nudge of nudges.filter(({ id }) => !change.docs.rings[id])) {

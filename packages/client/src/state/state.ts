@@ -82,7 +82,10 @@ export class State {
     const stillRinging = ringing
       .filter(({ subject, seen }) => subject === 'nudge' && !seen)
       .map(({ fromId }) => fromId);
-    const device = { isOffline: this.#isStalled('sos'), isLocationUnavailable: sos.isLocationUnavailable };
+    const device = {
+      isOffline: this.#isStalled('sos') || this.#isStalled('pings'),
+      isLocationUnavailable: sos.isLocationUnavailable,
+    };
     return {
       session: me && docs.session ? docs.session.standing : 'signed_out',
       wasRevoked: session.wasRevoked,

@@ -1,5 +1,4 @@
 import { type Cursor, SECOND, type SosPing, type SyncPage } from '@nudge/protocol';
-import type { Change } from '../cache/cache.ts';
 import type { Core } from '../core.ts';
 import { applyEvents, applyPing } from './apply-events.ts';
 
@@ -16,7 +15,7 @@ export function applyPage(
   deviceId: string,
   asked: Cursor | null,
 ): Promise<boolean> {
-  return cache.write(async (change: Change) => {
+  return cache.writeOrHold(async (change) => {
     const { docs } = change;
     if (docs.session?.deviceId !== deviceId || session.identity?.deviceId !== deviceId) return true;
     const held = docs.cursor;
@@ -38,7 +37,7 @@ export function applyPage(
 }
 
 export function applyLivePing({ cache, session }: Parts, ping: SosPing): Promise<void> {
-  return cache.write((change) => {
+  return cache.writeOrHold((change) => {
     if (session.identity) applyPing({ change, sealer: session.sealer }, ping);
   });
 }

@@ -8,7 +8,7 @@ export function ringingApi({ cache, link, session, tasks, time }: Core): Ringing
   const heardTests = new Set<string>();
   return {
     acknowledge: ({ id, round }) =>
-      cache.write(async (change) => {
+      cache.writeOrHold(async (change) => {
         const nudge = await change.nudges.find(id);
         if (nudge) recordReceipts(change, [nudge], 'acknowledged');
         else stopRing(change, id, round);

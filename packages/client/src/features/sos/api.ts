@@ -11,11 +11,11 @@ import { beginSos, resolveSos } from './own.ts';
 import type { SosRunner } from './runner.ts';
 
 export function sosApi(core: Core, runner: SosRunner): SosApi {
-  const { cache, session, tasks } = core;
+  const { cache, session } = core;
 
   async function commit(edit: (change: Change) => void): Promise<void> {
     session.require();
-    await cache.writeOrHold(edit, (error) => tasks.report(error));
+    await cache.writeOrHold(edit);
   }
 
   const answer = (sosId: string, responding: boolean, etaMinutes: number | null): Promise<void> =>

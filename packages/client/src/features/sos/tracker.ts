@@ -22,16 +22,13 @@ export function trackLocation({ cache, ports, tasks }: Core, onUnavailable: () =
     unsent = null;
     nextPing.clear();
     pingedAt = clock.monotonicTime();
-    const save = cache.writeOrHold(
-      (change) => {
-        const own = change.docs.ownSos;
-        const takenAt = Math.round(change.now - (clock.monotonicTime() - takenAtMonotonic));
-        if (!own?.sharing || (own.position && own.position.takenAt >= takenAt)) return;
-        change.docs.ownSos = { ...own, position: { ...fix, takenAt } };
-        enqueueUpdate(change, own.id);
-      },
-      (error) => tasks.report(error),
-    );
+    const save = cache.writeOrHold((change) => {
+      const own = change.docs.ownSos;
+      const takenAt = Math.round(change.now - (clock.monotonicTime() - takenAtMonotonic));
+      if (!own?.sharing || (own.position && own.position.takenAt >= takenAt)) return;
+      change.docs.ownSos = { ...own, position: { ...fix, takenAt } };
+      enqueueUpdate(change, own.id);
+    });
     tasks.run(() => save);
   }
 
