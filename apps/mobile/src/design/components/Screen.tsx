@@ -35,8 +35,8 @@ interface Props {
   scroll?: boolean;
   /** Fills a wide window, where otherwise the content is one column. */
   fullWidth?: boolean;
-  /** Of two screens side by side, one is the navigation. */
-  landmark?: 'main' | 'navigation';
+  /** Of two screens side by side, one is the navigation. One in a Layer is a region. */
+  landmark?: 'main' | 'navigation' | 'region';
   background?: ColorRole;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -16,6 +16,7 @@ function Running({ checkIn }: { checkIn: CheckInView }): ReactElement {
   const now = useNow(SECOND);
   const answers = useAnswers();
   const answered = isAnsweredAhead(checkIn, now);
+  const deadline = formatDayAndClock(checkIn.dueAt, now);
   const remaining = answered ? t('Checked in') : t('{{time}} left', { time: timeLeft(checkIn.dueAt - now) });
   return (
     <Card style={styles.card} testID="check-in-card">
@@ -23,7 +24,7 @@ function Running({ checkIn }: { checkIn: CheckInView }): ReactElement {
         <ListRow
           icon="timer"
           label={checkIn.pending ? t('Not gone through yet') : remaining}
-          description={formatDayAndClock(checkIn.dueAt, now)}
+          description={answered ? t('Next: {{deadline}}', { deadline }) : deadline}
           chevron={answered}
           onPress={open}
         />

@@ -17,6 +17,7 @@ export function CheckInRingScreen({ ring }: { ring: Ring }): ReactElement {
     <Screen
       title={title}
       hideHeader
+      landmark="region"
       background="urgent"
       footer={<AnswerButtons answers={answers} ringing />}
       contentStyle={styles.centre}

@@ -21,7 +21,7 @@ export function TimePicker({ label, at, onChange }: TimePickerProps): ReactEleme
       onBlur={() => setHalfTyped(false)}
       style={{
         fontFamily,
-        fontSize,
+        fontSize: `min(${fontSize}, 10vw)`,
         maxWidth: '100%',
         boxSizing: 'border-box',
         padding: `${space.sm}px ${space.lg}px`,

@@ -1,10 +1,10 @@
 import type { IncomingSos, OwnSos } from '@nudge/client';
-import { SECOND } from '@nudge/protocol';
+import { HOUR, SECOND } from '@nudge/protocol';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, size, space, Text, Touchable, useTheme } from '@/design';
-import { useEngineState, useNow } from '@/engine';
+import { useEngine, useEngineState, useNow } from '@/engine';
 import { formatClock, formatTimer, t } from '@/locale';
 import { incomingHeadline, incomingTone } from './incoming/status';
 import { useOwnStatus } from './own/useOwnStatus';
@@ -23,7 +23,7 @@ interface RowProps {
 
 function Elapsed({ since }: { since: number }): ReactElement {
   return (
-    <Text variant="label" color="onSos" strong tabular>
+    <Text aria-hidden variant="label" color="onSos" strong tabular>
       {formatTimer(useNow(SECOND / 2) - since)}
     </Text>
   );
@@ -33,7 +33,9 @@ function Row({ tone, icon, title, detail, href, since }: RowProps): ReactElement
   const { ground, pen } = statusLooks[tone];
   return (
     <Touchable
-      label={`${title}. ${detail}`}
+      label={title}
+      // Its own words name it, and a label would have to repeat the running time.
+      aria-label={undefined}
       role="link"
       feedback="dim"
       onPress={() => router.navigate(href)}
@@ -81,8 +83,15 @@ function IncomingRow({ sos }: { sos: IncomingSos }): ReactElement {
   );
 }
 
-/** Pinned above every screen. A row leaves while its own screen is open, and an ended SOS shows only on Home. */
+/** An SOS that is over shows only on Home: good news for an hour, and an unexplained end until it is dismissed. */
+function isPinned({ id, phase, endedAt }: IncomingSos, pathname: string, now: number): boolean {
+  if (phase === 'active') return pathname !== `/sos/${id}`;
+  return pathname === '/' && (phase === 'ended' || now - (endedAt ?? now) < HOUR);
+}
+
+/** Pinned above every screen. A row leaves while its own screen is open. */
 export function SosBar(): ReactElement | null {
+  const engine = useEngine();
   const pathname = usePathname();
   const own = useEngineState((state) => state.ownSos);
   const incoming = useEngineState((state) => state.incomingSos);
@@ -93,7 +102,7 @@ export function SosBar(): ReactElement | null {
   const rows = [
     own && pathname !== '/sos' && <OwnRow key="own" sos={own} />,
     ...incoming
-      .filter((sos) => (sos.phase === 'active' ? pathname !== `/sos/${sos.id}` : pathname === '/'))
+      .filter((sos) => isPinned(sos, pathname, engine.now()))
       .map((sos) => <IncomingRow key={sos.id} sos={sos} />),
     checkIn && checkInStuck && pathname !== '/check-in' && (
       <Row

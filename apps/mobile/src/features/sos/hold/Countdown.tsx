@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button, Layer, ProgressRing, Screen, space, Text, useAnnouncement } from '@/design';
 import { t } from '@/locale';
 import type { Hold } from './useHold';
@@ -13,6 +13,7 @@ export function Countdown({ hold }: { hold: Hold }): ReactElement {
       <Screen
         title={title}
         hideHeader
+        landmark="region"
         scroll={false}
         background="sos"
         testID="sos-countdown"
@@ -27,6 +28,11 @@ export function Countdown({ hold }: { hold: Hold }): ReactElement {
               {hold.secondsLeft}
             </Text>
           </ProgressRing>
+          {Platform.OS === 'web' && (
+            <Text color="onSos" align="center">
+              {t('The Escape key cancels it.')}
+            </Text>
+          )}
         </View>
       </Screen>
     </Layer>

@@ -38,7 +38,7 @@ export function SosHoldButton({ large = false }: { large?: boolean }): ReactElem
 
   const resting = letGoEarly ? t('Nothing sent. Hold for 3 seconds.') : t('Hold for 3 seconds');
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, large && styles.roomy]}>
       <View style={styles.anchor}>
         {holding && (
           // Above the button, where the thumb does not cover it.
@@ -108,6 +108,7 @@ export function SosHoldButton({ large = false }: { large?: boolean }): ReactElem
 
 const styles = StyleSheet.create({
   stack: { alignItems: 'center', gap: space.xs },
+  roomy: { gap: space.md },
   anchor: { alignItems: 'center', alignSelf: 'stretch' },
   face: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   bubble: {

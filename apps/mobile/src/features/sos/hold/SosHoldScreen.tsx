@@ -12,7 +12,7 @@ export function SosHoldScreen(): ReactElement {
   const offline = useEngineState((state) => state.link === 'offline');
   const recipients = useSosRecipients();
   return (
-    <Screen title={t('SOS')} back footer={<EmergencyCallButton variant="surface" />} testID="sos-idle">
+    <Screen title={t('SOS')} back footer={<EmergencyCallButton variant="secondary" />} testID="sos-idle">
       {offline && (
         <Banner
           tone="sos"

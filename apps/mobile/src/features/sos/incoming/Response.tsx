@@ -7,7 +7,7 @@ import { useAction, useEngine } from '@/engine';
 import { formatSpan, t } from '@/locale';
 import { useLasting } from '../useLasting';
 
-const ETA_MINUTES = [5, 10, 20, 45];
+const ETA_MINUTES = [5, 10, 30];
 
 /** What you have told the sender, and whether it got through. */
 export function Response({ sos }: { sos: IncomingSos }): ReactElement {

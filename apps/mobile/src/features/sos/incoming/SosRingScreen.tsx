@@ -31,7 +31,15 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
     </>
   );
   return (
-    <Screen title={title} hideHeader background="sos" footer={footer} contentStyle={styles.centre} testID="sos-ring">
+    <Screen
+      title={title}
+      hideHeader
+      landmark="region"
+      background="sos"
+      footer={footer}
+      contentStyle={styles.centre}
+      testID="sos-ring"
+    >
       <View style={[styles.word, { borderColor: colors.onSos }]}>
         <Text variant="heading" color="onSos">
           {t('SOS')}

@@ -11,7 +11,7 @@ export function incomingHeadline(sos: Pick<IncomingSos, 'phase' | 'from' | 'miss
 }
 
 export function incomingDetail(sos: IncomingSos, now: number): string {
-  if (sos.phase === 'ended') return t('That does not mean that they are safe. Try to reach them another way.');
+  if (sos.phase === 'ended') return t('That does not mean that they are safe.');
   if (sos.phase === 'safe') return t('They said so at {{time}}.', { time: formatClock(sos.endedAt ?? now) });
-  return t('Since {{time}}, {{age}}', { time: formatClock(sos.startedAt), age: formatAge(sos.startedAt, now) });
+  return t('At {{time}}, {{age}}', { time: formatClock(sos.startedAt), age: formatAge(sos.startedAt, now) });
 }

@@ -13,7 +13,7 @@ export interface TileMapProps extends MapProps {
 
 /** The web's map. It follows the position, and leaves scrolling to the page. */
 export function TileMap({ position, faded, url, attribution }: TileMapProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, shadow } = useTheme();
   const still = useReducedMotion();
   const element = useRef<HTMLDivElement>(null);
   const first = useRef(position);
@@ -62,8 +62,20 @@ export function TileMap({ position, faded, url, attribution }: TileMapProps): Re
     <View testID="sos-map">
       <div ref={element} role="img" aria-label={t('Map')} dir="ltr" style={{ height: MAP_HEIGHT, zIndex: 0 }} />
       <View style={styles.zoom}>
-        <IconButton icon="plus" variant="surface" label={t('Zoom in')} onPress={() => map?.zoomIn()} />
-        <IconButton icon="minus" variant="surface" label={t('Zoom out')} onPress={() => map?.zoomOut()} />
+        <IconButton
+          icon="plus"
+          variant="surface"
+          style={{ boxShadow: shadow }}
+          label={t('Zoom in')}
+          onPress={() => map?.zoomIn()}
+        />
+        <IconButton
+          icon="minus"
+          variant="surface"
+          style={{ boxShadow: shadow }}
+          label={t('Zoom out')}
+          onPress={() => map?.zoomOut()}
+        />
       </View>
       <Text variant="caption" color="inkMuted" style={[styles.credit, { backgroundColor: colors.surface }]}>
         {tilesFailed ? t('The map could not be loaded') : attribution}

@@ -10,4 +10,4 @@ export interface MapProps {
 export const MAP_HEIGHT = 220;
 
 /** The metres across that a map first shows: a few streets, or all of a vague position. */
-export const spanOf = ({ accuracyM }: Position): number => Math.max(400, 3 * (accuracyM ?? 0));
+export const spanOf = ({ accuracyM }: Position): number => Math.max(240, 3 * (accuracyM ?? 0));

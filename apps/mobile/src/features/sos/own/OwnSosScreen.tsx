@@ -1,10 +1,10 @@
 import type { OwnSos } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Icon, Screen, Section, space, Text } from '@/design';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, Card, Screen, Section, space, Text } from '@/design';
 import { useAction, useEngine, useEngineState } from '@/engine';
-import { formatTimer, t } from '@/locale';
+import { t } from '@/locale';
 import { EmergencyCallButton } from '../calling/EmergencyCallButton';
 import { SosHoldButton } from '../hold/SosHoldButton';
 import { StatusCard } from '../StatusCard';
@@ -12,6 +12,7 @@ import { CallInstead } from './CallInstead';
 import { OwnLocation } from './OwnLocation';
 import { Recipients } from './Recipients';
 import { useOwnStatus } from './useOwnStatus';
+import { Vitals } from './Vitals';
 
 /** "I'm safe" appears where the thumb has just held SOS, and a frightened person presses again. */
 const SAFE_AFTER_MS = 2 * SECOND;
@@ -37,7 +38,7 @@ export function OwnSosScreen({ sos, onResolve }: { sos: OwnSos; onResolve: () =>
   const footer = (
     <>
       {resolve.error !== undefined && <Banner tone="error" title={t('Your SOS is still on')} message={resolve.error} />}
-      <EmergencyCallButton size="small" />
+      <EmergencyCallButton size="small" style={styles.call} />
       <Button
         label={t("I'm safe")}
         icon="shield-check"
@@ -48,22 +49,17 @@ export function OwnSosScreen({ sos, onResolve }: { sos: OwnSos; onResolve: () =>
       />
     </>
   );
-  const top = (
-    <View style={styles.top}>
-      <Icon name={sos.missedCheckIn ? 'timer' : 'clock'} size={20} color="onSos" />
-      <Text role="timer" variant="heading" color="onSos" tabular>
-        {formatTimer(now - sos.startedAt)}
-      </Text>
-      {sos.missedCheckIn && (
-        <Text variant="label" color="onSos" strong style={styles.cause}>
-          {t('since you missed your check-in')}
-        </Text>
-      )}
-    </View>
-  );
   return (
     <Screen title={title} back footer={footer} testID="sos-active" contentStyle={styles.content}>
-      <StatusCard {...status} top={top} />
+      <StatusCard {...status} top={<Vitals sos={sos} now={now} cutOff={cutOff} />} />
+      {sos.missedCheckIn && (
+        <Banner
+          tone="warning"
+          icon="timer"
+          title={t('You missed your check-in')}
+          message={t('If you are all right, say so below.')}
+        />
+      )}
       {cutOff && sos.phase === 'active' && (
         <Banner
           tone="warning"
@@ -87,6 +83,6 @@ export function OwnSosScreen({ sos, onResolve }: { sos: OwnSos; onResolve: () =>
 
 const styles = StyleSheet.create({
   content: { gap: space.lg, paddingTop: 0 },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  cause: { flex: 1 },
+  // A slip from the call button must not end the SOS.
+  call: { marginBottom: space.sm },
 });

@@ -49,7 +49,12 @@ function Waiting({ sos, waiting }: { sos: OwnSos; waiting: SosRecipientView[] })
     sos.nextAlertAt === null ? t('Not alerted') : t('Next, in {{time}}', { time: formatTimer(sos.nextAlertAt - now) });
   return (
     <Section plain title={title}>
-      <Button label={t('Alert everyone')} icon="bell-ring" onPress={() => void alertEveryone.run()} />
+      <Button
+        label={t('Alert everyone')}
+        icon="bell-ring"
+        variant={sos.nextAlertAt === null ? 'secondary' : 'primary'}
+        onPress={() => void alertEveryone.run()}
+      />
       <Section>{waiting.map(rowOf)}</Section>
     </Section>
   );

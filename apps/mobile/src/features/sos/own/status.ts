@@ -91,7 +91,7 @@ export function recipientStatus(recipient: SosRecipientView): RecipientStatus {
   const quiet = { color: 'inkMuted', worthCalling: false } as const;
   if (recipient.respondedAt !== null) {
     const words = recipient.etaMinutes
-      ? t('Responding, about {{time}}', { time: formatSpan(recipient.etaMinutes * MINUTE) })
+      ? t('Responding, {{time}}', { time: formatSpan(recipient.etaMinutes * MINUTE) })
       : t('Responding');
     return { words, icon: 'acknowledged', color: 'positive', worthCalling: true };
   }
