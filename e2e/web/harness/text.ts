@@ -1,5 +1,5 @@
 // The app wraps every name in invisible direction marks, and its pseudo-locale every word.
-const MARK = '[\\u202C\\u202E\\u2066-\\u2069]';
+const MARK = '[\\u200F\\u202C\\u202E\\u2066-\\u2069]';
 
 function patternOf(text: string): string {
   return [...text].map((letter) => letter.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&')).join(`${MARK}*`);

@@ -1,6 +1,7 @@
 export { Avatar } from './components/Avatar';
 export { Badge } from './components/Badge';
 export { Banner } from './components/Banner';
+export { BannerLink } from './components/BannerLink';
 export { type Action, Button } from './components/Button';
 export type { ButtonVariant } from './components/buttonLooks';
 export { Card, Section } from './components/Card';

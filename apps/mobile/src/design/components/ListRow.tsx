@@ -54,7 +54,7 @@ export function ListRow({
         </View>
       )}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, value !== undefined && styles.besideValue]}>
           <Text userText={userText} align="start" strong={userText}>
             {label}
           </Text>
@@ -106,4 +106,5 @@ const styles = StyleSheet.create({
   icon: { width: 38, height: 38, borderRadius: radius.field, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  besideValue: { flexBasis: 88 },
 });

@@ -37,6 +37,11 @@ export function Text({
   const look: TextStyle = { ...fontStyle(variant), color: useTheme().colors[color] };
   if (align || !userText) look.textAlign = alignments[align ?? 'start'];
   if (strong && typeScale[variant].face === 'system') look.fontWeight = '600';
+  // On the web only pixels stay as they are.
+  if (rest.allowFontScaling === false) {
+    look.fontSize = typeScale[variant].size;
+    look.lineHeight = typeScale[variant].line;
+  }
   if (tabular) look.fontVariant = ['tabular-nums'];
   return (
     <NativeText

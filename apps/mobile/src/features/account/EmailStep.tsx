@@ -79,6 +79,6 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: space.lg },
+  content: { maxWidth: 440, justifyContent: 'center', gap: space.lg },
   form: { gap: space.md },
 });

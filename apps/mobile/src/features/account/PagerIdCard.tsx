@@ -1,7 +1,7 @@
 import { formatPagerId, pagerLink } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconButton, space, Text, toast } from '@/design';
+import { Button, Card, IconButton, type IconName, space, Text, toast } from '@/design';
 import { useEngineState, useMe } from '@/engine';
 import { t } from '@/locale';
 import { canShare, shareText } from '@/platform/share';
@@ -12,7 +12,7 @@ interface OwnId {
   pagerId: string;
   link: string;
   copy: () => void;
-  share: { label: string; icon: 'share' | 'external'; onPress: () => void };
+  share: { label: string; icon: IconName; onPress: () => void };
 }
 
 function useOwnId(): OwnId {
@@ -30,7 +30,7 @@ function useOwnId(): OwnId {
     copy: () => copyAndTell(pagerId, t('Pager ID copied')),
     share: canShare
       ? { label: t('Share'), icon: 'share', onPress: share }
-      : { label: t('Copy link'), icon: 'external', onPress: () => copyAndTell(link, t('Link copied')) },
+      : { label: t('Copy link'), icon: 'link', onPress: () => copyAndTell(link, t('Link copied')) },
   };
 }
 

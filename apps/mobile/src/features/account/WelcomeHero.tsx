@@ -4,7 +4,7 @@ import { Mascot, radius, space, Text, useFontScale, useTheme } from '@/design';
 import { t } from '@/locale';
 
 /** The height that the words and the form need below the picture. */
-const RESERVED = 480;
+const RESERVED = 440;
 const [SMALLEST, LARGEST] = [104, 264];
 
 /** `brief` leaves room for a banner. */
@@ -13,7 +13,7 @@ export function WelcomeHero({ brief }: { brief: boolean }): ReactElement {
   // The keyboard must not resize the picture.
   const [height] = useState(useWindowDimensions().height);
   const across = Math.min(LARGEST, Math.max(SMALLEST, height - RESERVED * useFontScale() - (brief ? 60 : 0)));
-  const small = across === SMALLEST;
+  const small = across < LARGEST * 0.75;
   return (
     <View style={styles.hero}>
       <View style={[styles.halo, { width: across, height: across, backgroundColor: colors.accentSoft }]}>

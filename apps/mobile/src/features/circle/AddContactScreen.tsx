@@ -63,6 +63,7 @@ export function AddContactScreen({ linkedId = '' }: { linkedId?: string }): Reac
           onSubmitEditing={() => send.run()}
           error={elsewhere || send.error}
           hint={t('You can page each other once they accept.')}
+          placeholder="____ ____"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -1,15 +1,15 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState, IconButton, Screen, size, space, useFontScale, useWide } from '@/design';
-import { useEngineState, useMe } from '@/engine';
-import { PagerIdStrip } from '@/features/account';
+import { IconButton, Screen, size, space, useFontScale, useWide } from '@/design';
+import { useEngineState } from '@/engine';
 import { CheckInCard } from '@/features/check-in';
 import { t } from '@/locale';
 import { ContactMenu } from './ContactMenu';
 import { ContactTile } from './ContactTile';
-import { HomeBanners } from './HomeBanners';
+import { EmptyCircle } from './EmptyCircle';
 import { HomeDock } from './HomeDock';
+import { useHomeBanners } from './useHomeBanners';
 
 /** Up to this many people get two large faces to a row. */
 const FEW = 4;
@@ -39,6 +39,8 @@ export function CircleScreen(): ReactElement {
   swaps.current = wide && path !== '/';
   const open = useCallback((href: string) => (swaps.current ? router.replace(href) : router.navigate(href)), []);
   const openThread = useCallback((contactId: string) => open(`/thread/${contactId}`), [open]);
+  // The faces come first, so only the most pressing banner stands above them.
+  const [topBanner, ...otherBanners] = useHomeBanners(open);
 
   return (
     <Screen
@@ -52,7 +54,6 @@ export function CircleScreen(): ReactElement {
           <IconButton icon="settings" label={t('Settings')} onPress={() => open('/settings')} />
         </>
       }
-      footer={<HomeDock open={open} />}
     >
       <FlatList
         key={grid.columns}
@@ -72,36 +73,30 @@ export function CircleScreen(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.cards}>
-            <HomeBanners open={open} />
+            {topBanner}
+            {contacts.length === 0 && otherBanners}
             {timerRuns && <CheckInCard />}
           </View>
         }
         ListEmptyComponent={<EmptyCircle onAdd={() => open('/add')} />}
-        ListFooterComponent={contacts.length > 0 && !timerRuns ? <CheckInCard /> : null}
+        ListFooterComponent={
+          contacts.length > 0 ? (
+            <>
+              {otherBanners}
+              {!timerRuns && <CheckInCard />}
+            </>
+          ) : null
+        }
         ListFooterComponentStyle={[styles.cards, styles.last]}
       />
+      <HomeDock open={open} />
       {menuFor !== undefined && <ContactMenu visible contactId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>
   );
 }
 
-function EmptyCircle({ onAdd }: { onAdd: () => void }): ReactElement {
-  const { mascot } = useMe();
-  return (
-    <View style={[styles.cards, styles.empty]}>
-      <EmptyState
-        mascot={mascot}
-        title={t('Add someone with their pager ID')}
-        action={{ label: t('Add someone'), icon: 'plus', onPress: onAdd }}
-      />
-      <PagerIdStrip />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.sm },
+  list: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.md },
   cards: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
-  empty: { flexGrow: 1 },
   last: { marginTop: 'auto', paddingTop: space.lg },
 });

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet, Button, Card, IconButton, space, Text, toast } from '@/design';
 import { PersonAvatar, useAction, useEngine } from '@/engine';
-import { formatAge, t } from '@/locale';
+import { formatAge, isolate, t } from '@/locale';
 import { BlockConfirm } from './confirmations';
 import { ReportSheet } from './ReportSheet';
 
@@ -32,7 +32,10 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
             {name}
           </Text>
           <Text variant="label" color="inkMuted">
-            {t('{{id}} · {{age}}', { id: formatPagerId(request.pagerId), age: formatAge(request.at, now) })}
+            {isolate(formatPagerId(request.pagerId))}
+          </Text>
+          <Text variant="caption" color="inkMuted">
+            {t('Asked {{age}}', { age: formatAge(request.at, now) })}
           </Text>
         </View>
         <IconButton icon="more" label={t('More about {{name}}', { name })} onPress={() => setSheet('more')} />

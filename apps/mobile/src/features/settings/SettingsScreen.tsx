@@ -82,7 +82,7 @@ export function SettingsScreen(): ReactElement {
           description={serverName(serverUrl ?? '')}
           onPress={opens('/server')}
         />
-        <ListRow icon="external" label={t('Sign out')} chevron={false} onPress={() => setSigningOut(true)} />
+        <ListRow icon="sign-out" label={t('Sign out')} chevron={false} onPress={() => setSigningOut(true)} />
         <ListRow icon="trash" label={t('Delete account')} onPress={opens('/settings/delete')} />
       </Section>
       <EmergencyNotice />
