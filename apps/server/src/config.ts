@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { typedEmail } from '@nudge/protocol';
+import { mediaSettings } from './infra/media-store/settings.ts';
 import {
   address,
   type Environment,
@@ -87,6 +88,7 @@ export const settings = {
       /^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/.test(typed) && URL.canParse(typed) ? typed : undefined,
   },
   mapAttribution: { variable: 'NUDGE_MAP_ATTRIBUTION', help: 'The credit that the tile provider asks for.', ...text },
+  ...mediaSettings,
 } as const satisfies Record<string, Setting<unknown>>;
 
 export type Config = Values<typeof settings>;

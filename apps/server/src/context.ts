@@ -9,6 +9,8 @@ import { migrate } from './infra/db/migrate.ts';
 import { sharedSecret } from './infra/db/secrets.ts';
 import { createLog, type Log, type LogStream } from './infra/log.ts';
 import { createMailer, type Mailer } from './infra/mail/mailer.ts';
+import { openMediaStore } from './infra/media-store/index.ts';
+import type { MediaStore } from './infra/media-store/store.ts';
 import { PendingWork } from './infra/pending-work.ts';
 import type { PushGateway } from './infra/push/gateway.ts';
 import { createRateLimits, type RateLimits } from './infra/rate-limits.ts';
@@ -36,6 +38,7 @@ export interface Context {
   /** A keyed hash, the same on every node. */
   hash(text: string): Buffer;
   mailer: Mailer;
+  mediaStore: MediaStore;
   pushGateway?: PushGateway;
 }
 
@@ -47,6 +50,7 @@ export interface Overrides {
   /** Where sign-in codes are printed when there is no mail server. Standard output unless given. */
   terminal?: LogStream;
   mailer?: Mailer;
+  mediaStore?: MediaStore;
   pushGateway?: PushGateway;
 }
 
@@ -92,6 +96,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     rateLimits: createRateLimits({ db, clock, config, hash }),
     hash,
     mailer: overrides.mailer ?? createMailer(config, overrides.terminal ?? process.stdout),
+    mediaStore: overrides.mediaStore ?? (await openMediaStore(config)),
     pushGateway: overrides.pushGateway,
   };
   return context;

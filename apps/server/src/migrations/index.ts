@@ -1,8 +1,9 @@
 import type { Migration } from '../infra/db/migrate.ts';
 import { checkIn } from './check-in.ts';
 import { core } from './core.ts';
+import { media } from './media.ts';
 import { nudges } from './nudges.ts';
 import { sos } from './sos.ts';
 
 /** In the order that they apply. Once released, a migration never changes: a new one follows it. */
-export const migrations: Migration[] = [core, nudges, sos, checkIn];
+export const migrations: Migration[] = [core, nudges, sos, checkIn, media];
