@@ -12,6 +12,7 @@ export * from './nudges/schemas.ts';
 export * from './nudges/status.ts';
 export * from './nudges/stickers.ts';
 export * from './push/schemas.ts';
+export * from './push/wire-names.ts';
 export * from './sealing/envelope.ts';
 export { createKeyRing, type KeyRing, signText } from './sealing/primitives.ts';
 export * from './sealing/safety-number.ts';
