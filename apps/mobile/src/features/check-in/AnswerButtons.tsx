@@ -27,5 +27,5 @@ export function AnswerButtons({ answers, ringing }: { answers: Answers; ringing?
 
 const styles = StyleSheet.create({
   extensions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  extension: { flexGrow: 1, flexBasis: 120 },
+  extension: { flexGrow: 1 },
 });

@@ -25,11 +25,11 @@ export function TimeLeft({ dueAt, ringing }: { dueAt: number; ringing?: boolean 
         color={pen}
         align="center"
         tabular
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
       >
         {timeLeft(left)}
       </Text>
-      <Text variant="label" color={pen} maxFontSizeMultiplier={1.2}>
+      <Text variant="label" color={pen} allowFontScaling={false}>
         {t('left')}
       </Text>
     </ProgressRing>

@@ -2,7 +2,7 @@ import type { IncomingSos, OwnSos } from '@nudge/client';
 import { HOUR, SECOND } from '@nudge/protocol';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName, size, space, Text, Touchable, useTheme } from '@/design';
 import { useEngine, useEngineState, useNow } from '@/engine';
 import { formatClock, formatTimer, t } from '@/locale';
@@ -93,6 +93,7 @@ function isPinned({ id, phase, endedAt }: IncomingSos, pathname: string, now: nu
 export function SosBar(): ReactElement | null {
   const engine = useEngine();
   const pathname = usePathname();
+  const { height } = useWindowDimensions();
   const own = useEngineState((state) => state.ownSos);
   const incoming = useEngineState((state) => state.incomingSos);
   const checkIn = useEngineState((state) => state.checkIn);
@@ -117,8 +118,10 @@ export function SosBar(): ReactElement | null {
   ].filter(Boolean);
   if (rows.length === 0) return null;
   return (
-    <View role="region" aria-label={t('SOS')} testID="sos-bar" style={styles.bar}>
-      {rows}
+    <View role="region" aria-label={t('SOS')} testID="sos-bar">
+      <ScrollView style={{ maxHeight: height / 3 }} contentContainerStyle={styles.bar} alwaysBounceVertical={false}>
+        {rows}
+      </ScrollView>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { countCharacters } from '@nudge/protocol';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Button, IconButton } from '@/design';
 import { useEngineState } from '@/engine';
@@ -10,6 +11,9 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'variant' | 'size' |
   contactId: string;
   iconOnly?: boolean;
 }
+
+/** A longer name would wrap the button, often in a footer that has no room. */
+const LONGEST_NAME_SHOWN = 14;
 
 /** Dials a contact, asking for their number the first time. */
 export function CallContactButton({
@@ -32,7 +36,17 @@ export function CallContactButton({
   const button = { label, variant, style, onPress: (): void => (number ? dial(number) : setAsking(true)) };
   return (
     <>
-      {iconOnly ? <IconButton {...button} icon="call" /> : <Button {...button} icon="call" size={size} />}
+      {iconOnly ? (
+        <IconButton {...button} icon="call" />
+      ) : (
+        <Button
+          {...button}
+          label={countCharacters(name) > LONGEST_NAME_SHOWN ? t('Call') : label}
+          spokenLabel={label}
+          icon="call"
+          size={size}
+        />
+      )}
       {asking && (
         <NumberSheet
           title={label}

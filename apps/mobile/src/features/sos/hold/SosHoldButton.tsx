@@ -36,7 +36,7 @@ export function SosHoldButton({ large = false }: { large?: boolean }): ReactElem
     return () => clearTimeout(timer);
   }, [letGoEarly]);
 
-  const resting = letGoEarly ? t('Nothing sent. Hold for 3 seconds.') : t('Hold for 3 seconds');
+  const resting = letGoEarly ? t('Nothing sent. Hold for 3 s.') : t('Hold for 3 seconds');
   return (
     <View style={[styles.stack, large && styles.roomy]}>
       <View style={styles.anchor}>
@@ -79,7 +79,7 @@ export function SosHoldButton({ large = false }: { large?: boolean }): ReactElem
         strong
         selectable={false}
       >
-        {holding ? t('Keep holding. Let go to cancel.') : resting}
+        {holding ? t('Let go to cancel') : resting}
       </Text>
       {large && (
         <Button label={t('Cannot hold?')} variant="quiet" size="small" onPress={() => setOfferingCountdown(true)} />

@@ -25,7 +25,7 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
   const footer = (
     <>
       <Text variant="label" color="onSos" align="center">
-        {acknowledge.error ?? t('This only stops the ringing. You can respond on the next screen.')}
+        {acknowledge.error ?? t('This only stops the ringing.')}
       </Text>
       <Button label={t('Acknowledge')} variant="surface" size="hero" onPress={() => void acknowledge.run()} />
     </>
