@@ -59,7 +59,7 @@ export interface Feature {
   onConnectionEnded?(tx: Transaction, userId: string, otherId: string): Promise<void>;
   /** A user changed their settings for a contact. Both are locked. */
   onEntryChanged?(tx: Transaction, userId: string, otherId: string): Promise<void>;
-  /** A device was added or signed out. The user and their contacts are locked. */
+  /** A device was added or signed out, or its push address changed. The user and their contacts are locked. */
   onDevicesChanged?(tx: Transaction, userId: string): Promise<void>;
   /**
    * Runs before the user's row goes, with everyone they ever had a connection with locked. Removes what no cascade

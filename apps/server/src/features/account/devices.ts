@@ -24,6 +24,10 @@ export async function announceDevices(tx: Transaction, userId: string): Promise<
   );
   tx.emit(userId, 'account.changed', userId);
   await announceToContacts(tx, userId);
+  await tellFeatures(tx, userId);
+}
+
+async function tellFeatures(tx: Transaction, userId: string): Promise<void> {
   for (const feature of tx.context.features) await feature.onDevicesChanged?.(tx, userId);
 }
 
@@ -76,7 +80,7 @@ async function takePushAddress(tx: Transaction, deviceId: string, { token }: Pus
 }
 
 export const updateDevice: Handler<'update_device'> = async ({ context, caller, input: { push, ringLevel } }) => {
-  if (push) await context.pushGateway?.register(caller.userId, push);
+  if (push) await context.pushGateway.register(caller.userId, push);
 
   let userIds: string[] = [];
   async function findConcerned(db: Queryable): Promise<string[]> {
@@ -92,11 +96,13 @@ export const updateDevice: Handler<'update_device'> = async ({ context, caller, 
     for (const userId of userIds) levels.set(userId, await readRingLevel(tx, userId));
     if (push) await takePushAddress(tx, caller.deviceId, push);
     await tx.query(
-      `update devices set push = case when $2 then $3 else push end, ring_level = coalesce($4, ring_level) where id = $1`,
-      [caller.deviceId, push !== undefined, push, ringLevel],
+      `update devices set push = case when $2 then $3 else push end, ring_level = coalesce($4, ring_level),
+         push_registered_at = case when $2 then $5 else push_registered_at end where id = $1`,
+      [caller.deviceId, push !== undefined, push, ringLevel, new Date(tx.now)],
     );
     for (const [userId, before] of levels) {
       if ((await readRingLevel(tx, userId)) !== before) await announceToContacts(tx, userId);
+      if (push !== undefined) await tellFeatures(tx, userId);
     }
     return {};
   });

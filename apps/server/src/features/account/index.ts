@@ -5,6 +5,7 @@ import { readAccount, updateProfile } from './profile.ts';
 import { refreshAccess, signOut } from './refresh.ts';
 import { describeServer } from './server-info.ts';
 
+export { announceDevices, revokeDevice } from './devices.ts';
 export { announceProfile } from './profile.ts';
 export { finishSignIn, type SignIn } from './sign-in.ts';
 export { setSuspended } from './suspension.ts';
