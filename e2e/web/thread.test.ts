@@ -216,3 +216,26 @@ test('the waiting list acknowledges, answers and cancels in place', async () => 
   await sam.text(exactly('Nobody is waiting')).waitFor();
   expect(await axeViolations(sam.page)).toEqual([]);
 });
+
+test('a change of devices is told in the thread, and what it made unreadable can be sent again', async () => {
+  const stage = await openStage();
+  const [samsPhone, maya] = await Promise.all([stage.counterpart('Sam'), stage.counterpart('Maya')]);
+  await stage.connect(samsPhone, maya);
+  await expectState(maya, await maya.nudge(samsPhone, 'Before the browser'), 'delivered');
+  const sam = await stage.signIn(samsPhone);
+  await sam.openThread('Maya');
+  await sam.text('This was sent before this device signed in').waitFor();
+
+  maya.alerts.enabled = false;
+  await sendText(sam, 'For the old phone');
+  const stranded = nudgeWith(sam, 'For the old phone').first();
+  await expectStatus(stranded, 'Sent');
+  const newPhone = await stage.counterpart('Maya', maya.email);
+  await newPhone.engine.account.revokeDevice(maya.engine.getState().me.deviceId);
+  await sam.text('Maya signed in on a new device').waitFor();
+  await sam.text('Maya changed devices and cannot open this.').waitFor();
+  expect(await axeViolations(sam.page)).toEqual([]);
+  await sam.button('Resend').click();
+  await expectStatus(stranded, 'Cancelled');
+  await expectStatus(nudgeWith(sam, 'For the old phone').last(), 'Delivered');
+});

@@ -1,4 +1,4 @@
-import { limits } from '@nudge/protocol';
+import { limits, SECOND } from '@nudge/protocol';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, radius, space, Text, useTheme } from '@/design';
@@ -18,9 +18,11 @@ export function RecordingPanel({ interrupted, onEnd }: Props): ReactElement {
   const { colors } = useTheme();
   const { phase, elapsedMs, levels, stop, discard } = useRecording(onEnd);
   const interrupt = useEffectEvent(stop);
+  // A phone's question about the microphone also counts as an interruption, until just after the start.
+  const mustStop = interrupted && elapsedMs > SECOND;
   useEffect(() => {
-    if (interrupted) interrupt();
-  }, [interrupted]);
+    if (mustStop) interrupt();
+  }, [mustStop]);
   const words = { starting: t('Waiting for the microphone'), recording: t('Recording'), saving: t('Saving') };
 
   return (

@@ -2,6 +2,7 @@ import type { Cancel } from '@nudge/client';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { errorMessage } from '@/engine';
+import { useIsTakenOver } from '@/features/ringing';
 import { t } from '@/locale';
 import { playVoice } from '@/platform/voice';
 import { useMayHoldMedia } from './usePhotoUri';
@@ -21,7 +22,8 @@ export function usePlayback(load: () => Promise<Uint8Array>): Playback {
   const [positionMs, setPositionMs] = useState(0);
   const [error, setError] = useState<string>();
   const focused = useIsFocused();
-  const allowed = useMayHoldMedia() && focused;
+  const covered = useIsTakenOver();
+  const allowed = useMayHoldMedia() && focused && !covered;
   if (playing && !allowed) setPlaying(false);
 
   function end(failure?: string): void {

@@ -2,7 +2,7 @@ import type { Ring } from '@nudge/client';
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, type IconName, space, stickerLabel, Text, useAnnouncement } from '@/design';
+import { Button, Icon, type IconName, radius, space, stickerLabel, Text, useAnnouncement, useTheme } from '@/design';
 import { useAction, useEngine, useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { reportError } from '@/platform/errors';
@@ -33,10 +33,15 @@ function explanationOf(ring: Ring): string {
 }
 
 export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
+  const { colors } = useTheme();
   const engine = useEngine();
   const queued = useEngineState((state) => state.rings.length - 1);
   const soundBlocked = useSoundBlocked();
-  const { run: acknowledge, error } = useAction(async () => {
+  const {
+    run: acknowledge,
+    busy,
+    error,
+  } = useAction(async () => {
     // Chosen first, so that the app does not show through between the ring and the answers.
     if (ring.subject === 'nudge' && queued === 0) offerAnswers(ring);
     await engine.ringing.acknowledge(ring);
@@ -87,7 +92,7 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
               {t('{{count}} more are ringing', { count: queued, one: '{{count}} more is ringing' })}
             </Text>
           )}
-          <Button label={t('Acknowledge')} icon="check" size="hero" onPress={acknowledge} />
+          <Button label={t('Acknowledge')} icon="check" size="hero" busy={busy} onPress={acknowledge} />
           {ring.subject === 'nudge' && (
             <Button label={t('Open in app')} variant="quiet" size="small" onPress={openInApp} />
           )}
@@ -98,25 +103,27 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
         <Text variant="display" heading={1} userText color="onUrgent" align="center" numberOfLines={2}>
           {ring.subject !== 'test' && ring.from ? ring.from.displayName : title}
         </Text>
-        {attachment && (
-          <View style={styles.line}>
-            <Icon name={attachment.icon} color="onUrgent" />
-            <Text variant="heading" color="onUrgent" style={styles.shrink}>
-              {attachment.name}
+        <View style={[styles.note, { backgroundColor: colors.paper }]}>
+          {attachment && (
+            <View style={styles.line}>
+              <Icon name={attachment.icon} color="onUrgent" />
+              <Text variant="heading" color="onUrgent" style={styles.shrink}>
+                {attachment.name}
+              </Text>
+            </View>
+          )}
+          {ring.text ? (
+            <Text variant={wordy ? 'body' : 'heading'} userText color="onUrgent" align={wordy ? undefined : 'center'}>
+              {ring.text}
             </Text>
-          </View>
-        )}
-        {ring.text ? (
-          <Text variant={wordy ? 'body' : 'heading'} userText color="onUrgent" align="center">
-            {ring.text}
-          </Text>
-        ) : (
-          !attachment && (
-            <Text color="onUrgent" align="center">
-              {explanationOf(ring)}
-            </Text>
-          )
-        )}
+          ) : (
+            !attachment && (
+              <Text color="onUrgent" align="center">
+                {explanationOf(ring)}
+              </Text>
+            )
+          )}
+        </View>
       </View>
       {soundBlocked && (
         <Button label={t('Turn on the sound')} icon="sound" variant="surface" size="small" onPress={unlockSound} />
@@ -128,5 +135,14 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   shrink: { flexShrink: 1 },
+  note: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   words: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm },
 });

@@ -29,7 +29,6 @@ export async function startRecording(): Promise<Recorder> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   const recorder = new AudioModule.AudioRecorder(options);
   await recorder.prepareToRecordAsync();
-  const file = new File(recorder.uri ?? '');
   recorder.record({ forDuration: limits.voiceMs / SECOND });
   // The recorder's own count returns to 0 once it has stopped at the limit or for a phone call.
   let recordedMs = 0;
@@ -42,6 +41,7 @@ export async function startRecording(): Promise<Recorder> {
 
   async function finish(): Promise<Recording> {
     read();
+    const file = new File(recorder.uri ?? '');
     try {
       await recorder.stop();
       return { bytes: await file.bytes(), durationMs: Math.round(recordedMs) };

@@ -29,7 +29,7 @@ export const NudgeRow = memo(function NudgeRow({ nudge, name, connected, offersA
       testID="nudge"
       role="article"
       aria-label={sent ? t('From you') : t('From {{name}}', { name })}
-      style={styles.row}
+      style={[styles.row, sent && styles.rowAtEnd]}
     >
       <View style={[styles.side, sent ? styles.sent : styles.received]}>
         <Bubble nudge={nudge} name={name} />
@@ -38,7 +38,7 @@ export const NudgeRow = memo(function NudgeRow({ nudge, name, connected, offersA
             {t('Written {{when}}', { when: formatDayAndClock(nudge.writtenAt, engine.now()) })}
           </Text>
         )}
-        <View style={[styles.facts, !acknowledgeable && styles.inset, sent && styles.factsAtEnd]}>
+        <View style={[styles.facts, acknowledgeable ? styles.apart : styles.inset, sent && styles.factsAtEnd]}>
           {acknowledgeable && <AcknowledgeButton nudge={nudge} />}
           <Text variant="caption" color="inkMuted">
             {formatClock(nudge.createdAt)}
@@ -46,19 +46,21 @@ export const NudgeRow = memo(function NudgeRow({ nudge, name, connected, offersA
           <StatusLine nudge={nudge} name={name} />
           {connected && canCancel(nudge) && <CancelButton nudge={nudge} />}
         </View>
-        {sent && <Trouble nudge={nudge} name={name} connected={connected} />}
       </View>
+      {sent && <Trouble nudge={nudge} name={name} connected={connected} />}
       {connected && offersAnswers && <QuickAnswers contactId={nudge.contactId} nudgeId={nudge.id} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  side: { gap: space.xs },
+  rowAtEnd: { alignItems: 'flex-end' },
+  side: { alignSelf: 'stretch', gap: space.xs },
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
   sent: { alignItems: 'flex-end', paddingStart: '14%' },
   received: { alignItems: 'flex-start', paddingEnd: '14%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, maxWidth: '100%' },
   factsAtEnd: { justifyContent: 'flex-end' },
+  apart: { marginTop: space.xs },
   inset: { paddingHorizontal: space.xs },
 });

@@ -2,7 +2,7 @@ import type { NudgeView } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, radius, space, Text, useAnnouncement, useTheme } from '@/design';
+import { Button, Icon, radius, space, Text, useAnnouncement, useTheme } from '@/design';
 import { errorMessage, useAction, useEngine, useNow } from '@/engine';
 import { CallContactButton } from '@/features/sos';
 import { formatSpan, t } from '@/locale';
@@ -27,10 +27,16 @@ function Note({
   const { colors } = useTheme();
   useAnnouncement(message);
   return (
-    <View testID="nudge-trouble" style={[styles.note, { backgroundColor: colors.surface, borderColor: colors.ink }]}>
-      <Text variant="label" strong>
-        {message}
-      </Text>
+    <View
+      testID="nudge-trouble"
+      style={[styles.note, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
+      <View style={styles.heading}>
+        <Icon name="warning" size={20} />
+        <Text variant="label" strong style={styles.words}>
+          {message}
+        </Text>
+      </View>
       {ticking !== undefined && (
         <Text variant="label" color="inkMuted" aria-live="off">
           {ticking}
@@ -44,20 +50,20 @@ function Note({
 function ResendButton({ nudge, label, urgent }: { nudge: NudgeView; label: string; urgent?: boolean }): ReactElement {
   const engine = useEngine();
   const resend = useAction(() => engine.nudges.resend(nudge.id, { urgent: urgent ?? nudge.urgent }), showFailure);
-  return <Button label={label} size="small" onPress={resend.run} />;
+  return <Button label={label} size="small" style={styles.wide} onPress={resend.run} />;
 }
 
 function DiscardButton({ nudge }: { nudge: NudgeView }): ReactElement {
   const engine = useEngine();
   const discard = useAction(() => engine.nudges.cancel(nudge.id), showFailure);
-  return <Button label={t('Discard')} size="small" variant="quiet" onPress={discard.run} />;
+  return <Button label={t('Discard')} size="small" variant="quiet" style={styles.wide} onPress={discard.run} />;
 }
 
 function RateLimited({ nudge, name, retryAt }: { nudge: NudgeView; name: string; retryAt: number }): ReactElement {
   const wait = retryAt - useNow(SECOND);
   return (
     <Note
-      message={t('You have sent {{name}} all the urgent nudges that an hour allows.', { name })}
+      message={t('That is too many urgent nudges to {{name}} for now.', { name })}
       ticking={
         wait > 0 ? t('You can ring again in {{wait}}.', { wait: formatSpan(wait) }) : t('You can ring again now.')
       }
@@ -103,11 +109,15 @@ export function Trouble({ nudge, name, connected }: Props): ReactElement | null 
 const styles = StyleSheet.create({
   note: {
     maxWidth: '100%',
-    marginTop: space.sm,
+    width: 340,
+    marginTop: space.xs,
     gap: space.xs,
     padding: space.md,
     borderWidth: 1.5,
     borderRadius: radius.card,
   },
+  heading: { flexDirection: 'row', gap: space.sm },
+  wide: { flexGrow: 1 },
+  words: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 });

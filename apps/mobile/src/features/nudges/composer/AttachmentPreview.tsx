@@ -40,6 +40,6 @@ export function Preparing(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.sm, paddingTop: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.sm, paddingVertical: space.sm },
   spread: { justifyContent: 'space-between' },
 });

@@ -66,7 +66,10 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
   }
 
   const attachPasted = useEffectEvent(attachPhoto);
-  useEffect(() => (active ? watchPastedPhotos((work) => attachPasted(work)) : undefined), [active]);
+  // A photo would take the place of the recording.
+  const takesPhotos = open !== 'recorder' && attachment?.kind !== 'voice';
+  const takesPastes = active && takesPhotos;
+  useEffect(() => (takesPastes ? watchPastedPhotos((work) => attachPasted(work)) : undefined), [takesPastes]);
 
   const restingBorder = urgent ? colors.urgent : colors.outline;
   const focusedBorder = urgent ? colors.urgent : colors.accent;
@@ -122,6 +125,7 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
                 <IconButton
                   icon="photo"
                   label={t('Add a photo')}
+                  disabled={!takesPhotos}
                   onPress={() => (hasCamera ? setOpen('photo_sources') : attachPhoto(pickPhoto('library')))}
                 />
                 {urgent && !canSend && !preparing ? (

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 import { fontStyle, size, space, useTheme } from '@/design';
+import { direction } from '@/locale';
 
 interface Props extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'placeholder'> {
   label: string;
@@ -13,6 +14,9 @@ export const isDesktop: boolean = Platform.OS === 'web' && window.matchMedia('(p
 
 // It grows with its text, as a phone's does. The frame around it shows the focus.
 const webStyle = Platform.OS === 'web' && ({ fieldSizing: 'content', outlineStyle: 'none' } as object);
+
+// A browser takes an empty field for left-to-right.
+const placeholderStyle = Platform.OS === 'web' && direction === 'rtl' && ({ textAlign: 'right' } as const);
 
 export function NudgeInput({ label, onSubmit, ...input }: Props): ReactElement {
   const { colors, scheme } = useTheme();
@@ -37,7 +41,13 @@ export function NudgeInput({ label, onSubmit, ...input }: Props): ReactElement {
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
-      style={[styles.input, fontStyle('body'), webStyle, { color: colors.ink, maxHeight: height / 5 }]}
+      style={[
+        styles.input,
+        fontStyle('body'),
+        webStyle,
+        !input.value && placeholderStyle,
+        { color: colors.ink, maxHeight: height / 5 },
+      ]}
     />
   );
 }

@@ -1,20 +1,21 @@
 import type { Contact } from '@nudge/client';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar, IconButton, space, Text, useFontScale, useTheme, useWide } from '@/design';
 import { PersonAvatar } from '@/engine';
 import { ContactMenu, RingLevelTag } from '@/features/circle';
 import { t } from '@/locale';
 
 const AVATAR = 44;
+const TAG_FITS_FROM = 340;
 
 export function ThreadHeader({ contact, name }: { contact: Contact | null; name: string }): ReactElement {
   const { colors } = useTheme();
   const wide = useWide();
   const [menuOpen, setMenuOpen] = useState(false);
-  // Large text needs the room; the composer says whether it will ring when that matters.
-  const roomy = useFontScale() < 1.5;
+  // Where the tag would wrap, the composer alone says whether it will ring.
+  const roomy = useWindowDimensions().width / useFontScale() >= TAG_FITS_FROM;
   return (
     <View style={[styles.header, wide && styles.besideCircle, { borderColor: colors.divider }]}>
       {!wide && (

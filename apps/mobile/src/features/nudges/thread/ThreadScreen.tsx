@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, IconButton, Screen, space, Text, useTheme } from '@/design';
-import { OfflineBanner, useContact, useEngineState, useLookingAtThread } from '@/engine';
+import { useContact, useEngineState, useLookingAtThread } from '@/engine';
 import { useIsTakenOver } from '@/features/ringing';
 import { t } from '@/locale';
 import { Composer } from '../composer/Composer';
@@ -10,6 +10,7 @@ import { useDraft } from '../composer/useDraft';
 import { History } from './History';
 import { Knock } from './Knock';
 import type { ThreadListHandle } from './list';
+import { OfflineLine } from './OfflineLine';
 import { ThreadHeader } from './ThreadHeader';
 import { useReportSeen } from './useReportSeen';
 import { useThread } from './useThread';
@@ -55,17 +56,17 @@ export function ThreadScreen({ contactId }: { contactId: string }): ReactElement
     <Screen title={name} hideHeader scroll={false} fullWidth testID="thread">
       <View {...noticesTouch} style={styles.fill}>
         <ThreadHeader contact={contact} name={name} />
+        <OfflineLine />
         <View style={[styles.fill, styles.column]}>
-          <View style={styles.banners}>
-            <OfflineBanner />
-            {thread.failed && (
+          {thread.failed && (
+            <View style={styles.inset}>
               <Banner
                 tone="error"
                 message={t('This thread could not be read from the device.')}
                 action={{ label: t('Try again'), onPress: () => thread.read('refresh') }}
               />
-            )}
-          </View>
+            </View>
+          )}
           <View style={styles.fill}>
             <History thread={thread} contact={contact} name={name} list={list} />
             {contact && looking && <Knock contact={contact} />}
@@ -94,7 +95,6 @@ export function ThreadScreen({ contactId }: { contactId: string }): ReactElement
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: 760, alignSelf: 'center' },
-  banners: { paddingHorizontal: space.md, gap: space.sm },
   inset: { padding: space.md, gap: space.sm },
   toNewest: { position: 'absolute', end: space.lg, bottom: space.sm },
 });

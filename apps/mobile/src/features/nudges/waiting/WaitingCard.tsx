@@ -49,7 +49,7 @@ function Entry({
           {sent ? t('From you, {{age}}', { age }) : t('From {{name}}, {{age}}', { name, age })}
         </Text>
       </View>
-      <Text userText numberOfLines={sent ? 2 : undefined} style={styles.words}>
+      <Text userText={nudge.content.kind === 'text'} numberOfLines={sent ? 2 : undefined} style={styles.words}>
         {summaryOf(nudge)}
       </Text>
       <View style={styles.line}>
