@@ -7,8 +7,9 @@ import { clock } from './clock';
 import { reportError } from './errors';
 import { isInFront, onFrontChange } from './front';
 import { isInView, showInApp } from './in-app-notices';
+import { knock } from './knock';
 import { noticeText, ringText, sosReminderText } from './notice-text';
-import { canSound, loopRingtone, playKnock } from './sound.web';
+import { canSound, loopRingtone } from './sound.web';
 
 const VIBRATION_CYCLE_MS = RING_VIBRATION.reduce((sum, part) => sum + part);
 
@@ -75,7 +76,7 @@ function ring(queue: readonly Ring[]): void {
 
 function notify(notice: Notice): void {
   const shownInApp = showInApp(notice);
-  if (notice.type === 'nudge' && !shownInApp) playKnock(notice.from.mascot);
+  if (notice.type === 'nudge' && !shownInApp) knock(notice.from.mascot);
   if (isInView(notice) || (shownInApp && !needsNotification())) return;
   const about = notice.type === 'nudge' ? { subject: 'nudge', id: notice.nudge.id, round: 0 } : undefined;
   raise({ ...noticeText(notice), about, silent: notice.type === 'nudge' && canSound() });

@@ -1,4 +1,5 @@
-import type { Cancel, Engine } from '@nudge/client';
+import type { Cancel, Engine, Happening, Me } from '@nudge/client';
+import type { PushAddress } from '@nudge/protocol';
 import { router } from 'expo-router';
 import { alerts } from './alerts.web';
 import { type Owner, queuedReceipts, sendQueuedReceipts, writeOwner } from './browser/ledger';
@@ -43,6 +44,19 @@ function ownerOf(engine: Engine): Owner | null {
   return credential && { ...credential, names, clockOffsetMs: engine.now() - clock.wallTime() };
 }
 
+function localAddress({ deviceId }: Me): PushAddress {
+  return { service: 'local', token: deviceId };
+}
+
+/** The server takes only the push services that it knows. */
+function fallBackIfRefused(engine: Engine, happening: Happening): void {
+  const { me } = engine.getState();
+  if (!me || !subscribed || happening.type !== 'refused' || !happening.error.field?.startsWith('push')) return;
+  subscribed = false;
+  announceChange();
+  engine.account.updateDevice({ push: localAddress(me) }).catch(reportError);
+}
+
 async function registerAddress(engine: Engine, registering: Promise<ServiceWorkerRegistration | null>): Promise<void> {
   const { session, me, server } = engine.getState();
   if (session === 'signed_out') {
@@ -54,7 +68,7 @@ async function registerAddress(engine: Engine, registering: Promise<ServiceWorke
   void navigator.storage.persist?.();
   const registration = await registering;
   const key = server?.push.webPushKey;
-  const local = { service: 'local', token: me.deviceId } as const;
+  const local = localAddress(me);
   // A push service that cannot be reached may take a long time to say so.
   if (!(await registration?.pushManager?.getSubscription())) await engine.account.updateDevice({ push: local });
   const address = registration && key ? await subscribe(registration, key) : null;
@@ -117,6 +131,7 @@ export function startPush(engine: Engine): Cancel {
     .catch(reportError);
 
   const stops = [
+    engine.onHappening((happening) => fallBackIfRefused(engine, happening)),
     onSoundChange(() => engine.wake()),
     follow(
       engine,

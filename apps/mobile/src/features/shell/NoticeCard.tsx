@@ -39,6 +39,10 @@ const PASSING: readonly Notice['type'][] = [
   'sos.response',
 ];
 
+export function isPassing({ type }: Notice): boolean {
+  return PASSING.includes(type);
+}
+
 function Picture({ notice }: Pick<Props, 'notice'>): ReactElement {
   if (notice.type === 'nudge') return <Mascot kind={notice.from.mascot} size={64} pose="knock" />;
   if ('from' in notice) return <PersonAvatar person={notice.from} />;
@@ -51,7 +55,7 @@ export function NoticeCard({ notice, text: { title, body, href }, onGone }: Prop
   const still = useReducedMotion();
   const [arrival] = useState(() => new Animated.Value(still ? 1 : 0));
   const [attended, setAttended] = useState(false);
-  const passing = useIsInFront() && !attended && PASSING.includes(notice.type);
+  const passing = useIsInFront() && !attended && isPassing(notice);
   const leave = useEffectEvent(onGone);
   useAnnouncement(`${title}. ${body}`);
 

@@ -7,9 +7,9 @@ import { space } from '@/design';
 import { useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { presentNoticesWith } from '@/platform/in-app-notices';
+import { knock } from '@/platform/knock';
 import { type NoticeText, noticeText } from '@/platform/notice-text';
-import { playKnock } from '@/platform/sound';
-import { NoticeCard } from './NoticeCard';
+import { isPassing, NoticeCard } from './NoticeCard';
 
 interface Card {
   key: number;
@@ -28,6 +28,13 @@ function isReplacedBy(older: Card, newer: Card): boolean {
   return older.notice.type === newer.notice.type && older.text.href === newer.text.href;
 }
 
+/** A passing card that has no room is dropped. Any other waits its turn. */
+function withCard(cards: Card[], card: Card): Card[] {
+  return [card, ...cards.filter((other) => !isReplacedBy(other, card))].filter(
+    ({ notice }, place) => place < MOST_SHOWN || !isPassing(notice),
+  );
+}
+
 export function NoticeCards(): ReactElement {
   const path = usePathname();
   const userId = useEngineState((state) => state.me?.userId);
@@ -36,11 +43,11 @@ export function NoticeCards(): ReactElement {
   const nextKey = useRef(0);
 
   const present = useEffectEvent((notice: Notice) => {
-    if (notice.type === 'nudge') playKnock(notice.from.mascot);
+    if (notice.type === 'nudge') knock(notice.from.mascot);
     const card = { key: nextKey.current++, notice, text: noticeText(notice) };
     // Welcome says itself that the pager was signed out.
     if (notice.type === 'signed_out' || isOnScreen(card, path)) return;
-    setCards((shown) => [card, ...shown.filter((other) => !isReplacedBy(other, card))]);
+    setCards((shown) => withCard(shown, card));
   });
   useEffect(() => presentNoticesWith((notice) => present(notice)), []);
   useEffect(() => setCards((shown) => shown.filter((card) => !isOnScreen(card, path))), [path]);
