@@ -67,6 +67,35 @@ test('a server without mail says that the code is in its terminal', async () => 
   await sam.field('Your name').waitFor();
 });
 
+test('someone who comes by a link signs up, asks its owner, and then gets the pager check', async () => {
+  const stage = await openStage();
+  const maya = await stage.counterpart('Maya');
+  const sam = await stage.visit({ path: `/add?id=${maya.pagerId}` });
+  await sam.signIn(EMAIL, 'Sam');
+  await sam.button('Send request').click();
+  await maya.until(({ incomingRequests }) => incomingRequests[0]?.displayName === 'Sam');
+  await sam.button('Back').click();
+  await sam.testId('pager-check').waitFor();
+  await sam.button('Continue').click();
+  await sam.button(/Waiting for .* to accept/).waitFor();
+});
+
+test('a device that the server has forgotten asks to sign in again, and keeps its nudges', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.signUp('Sam'), stage.counterpart('Maya')]);
+  await stage.connect(sam, maya);
+  await maya.nudge(sam, 'Before the restore');
+  await sam.face('Maya, 1 missed').waitFor();
+  await stage.server.sql('delete from devices where user_id = $1', [sam.userId]);
+  await stage.server.sql(`update user_states set device_ids = '{}' where user_id = $1`, [sam.userId]);
+  await sam.page.reload();
+  await sam.text('Sign in again').waitFor();
+  expect(await sam.field('Email address').inputValue()).toBe(sam.email);
+  await sam.signIn(sam.email);
+  await sam.openThread('Maya');
+  await sam.testId('nudge').getByText('Before the restore').waitFor();
+});
+
 test('a ninth device asks which to sign out, and devices are signed out from Settings on either side', async () => {
   const stage = await openStage();
   const phone = await stage.counterpart('Sam');

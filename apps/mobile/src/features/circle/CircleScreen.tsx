@@ -15,6 +15,7 @@ import { useHomeBanners } from './useHomeBanners';
 const FEW = 4;
 const LARGE_FACE = 116;
 const NARROWEST_TILE = 98;
+const ROWS_IN_VIEW = 6;
 
 function useGrid(people: number): { columns: number; faceSize: number } {
   const { width } = useWindowDimensions();
@@ -48,6 +49,7 @@ export function CircleScreen(): ReactElement {
       title={t('Circle')}
       landmark={wide ? 'navigation' : 'main'}
       scroll={false}
+      contentStyle={styles.dockFirst}
       actions={
         <>
           <IconButton icon="people" label={t('Requests')} badge={requestCount} onPress={() => open('/requests')} />
@@ -55,10 +57,12 @@ export function CircleScreen(): ReactElement {
         </>
       }
     >
+      <HomeDock open={open} />
       <FlatList
         key={grid.columns}
         data={contacts}
         extraData={path}
+        initialNumToRender={ROWS_IN_VIEW}
         numColumns={grid.columns}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => (
@@ -89,13 +93,14 @@ export function CircleScreen(): ReactElement {
         }
         ListFooterComponentStyle={[styles.cards, styles.last]}
       />
-      <HomeDock open={open} />
       {menuFor !== undefined && <ContactMenu visible contactId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  // A keyboard or screen reader reaches SOS without passing every face.
+  dockFirst: { flexDirection: 'column-reverse' },
   list: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.md },
   cards: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
   last: { marginTop: 'auto', paddingTop: space.lg },

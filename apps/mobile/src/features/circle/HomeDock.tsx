@@ -55,7 +55,7 @@ function SideButton({ side, caption, ...button }: SideButtonProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  dock: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm, borderTopWidth: 1 },
+  dock: { zIndex: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm, borderTopWidth: 1 },
   // Out of the flow, so that the SOS caption has the whole width and does not wrap under a holding thumb.
   side: { position: 'absolute', top: 30, zIndex: 1, width: 80, alignItems: 'center', gap: space.xs },
   start: { start: 0 },

@@ -2,13 +2,13 @@ import { emergencyRingProblem, formatPagerId, SECOND, timings } from '@nudge/pro
 import { isValidElement, type ReactElement } from 'react';
 import { Banner, BannerLink } from '@/design';
 import { OfflineBanner, PersonAvatar, useAction, useEngine, useEngineState, useNow } from '@/engine';
-import { PagerCheckBanner } from '@/features/pager-check';
+import { PagerCheckBanner, useHasPagerProblem } from '@/features/pager-check';
 import { formatSpan, t } from '@/locale';
 
 /** All that Home has to say, the most pressing first. */
 export function useHomeBanners(open: (href: string) => void): ReactElement[] {
   const offlineSince = useEngineState((state) => state.offlineSince);
-  const pagerProblem = true;
+  const pagerProblem = useHasPagerProblem();
   const incoming = useEngineState((state) => state.incomingRequests);
   const ringProblem = useEngineState((state) => emergencyRingProblem(state.contacts));
   // Only an empty circle has room for a request that needs nothing of you.

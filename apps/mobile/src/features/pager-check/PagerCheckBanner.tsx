@@ -1,24 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Banner } from '@/design';
+import { BannerLink } from '@/design';
 import { t } from '@/locale';
+import type { Finding } from '@/platform/pager-check-contract';
 import { useFindings } from './findings';
 import { wordingOf } from './requirements';
 
-/** Nothing unless something is missing. Any touch turns a browser's sound on, so that needs no trip to the check. */
+/** Any touch turns a browser's sound on, so that needs no trip to the check. */
+function useFirstMissing(): Finding | undefined {
+  return useFindings()?.find(({ state, requirement }) => state === 'missing' && requirement !== 'browser_sound');
+}
+
+export function useHasPagerProblem(): boolean {
+  return useFirstMissing() !== undefined;
+}
+
+/** Nothing unless something is missing. */
 export function PagerCheckBanner(): ReactElement | null {
-  const missing = useFindings()?.find(
-    ({ state, requirement }) => state === 'missing' && requirement !== 'browser_sound',
-  );
+  const missing = useFirstMissing();
   if (!missing) return null;
   return (
-    <Banner
+    <BannerLink
       testID="pager-check-banner"
       tone="warning"
       icon="bell-off"
       title={t('You could miss a page')}
       message={t('Not set up: {{setting}}', { setting: wordingOf(missing).label })}
-      action={{ label: t('Pager check'), onPress: () => router.push('/pager-check') }}
+      onPress={() => router.push('/pager-check')}
     />
   );
 }

@@ -1,4 +1,4 @@
 export { DeviceSettings } from './DeviceSettings';
 export { startPagerCheck } from './findings';
-export { PagerCheckBanner } from './PagerCheckBanner';
+export { PagerCheckBanner, useHasPagerProblem } from './PagerCheckBanner';
 export { PagerCheckScreen } from './PagerCheckScreen';
