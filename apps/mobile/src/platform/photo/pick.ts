@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 import {
   type ImagePickerOptions,
   launchCameraAsync,
@@ -8,18 +8,17 @@ import {
 } from 'expo-image-picker';
 import { t } from '@/locale';
 import { DeviceError } from '../device-error';
+import { encodeJpeg } from './jpeg';
 import { fitPhoto, nudgePhoto, type Photo, type PhotoShape, type PhotoSource, type Rendering } from './shape';
 
 export const hasCamera: boolean = true;
 
-/** The manipulator reads pixels upright and writes no EXIF. */
+/** The manipulator reads pixels upright, and only pixels are written again: no EXIF. */
 async function render(original: ImageRef, { crop, width, height, quality }: Rendering): Promise<Uint8Array> {
   const image = await ImageManipulator.manipulate(original).crop(crop).resize({ width, height }).renderAsync();
-  const file = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri);
   try {
-    return await file.bytes();
+    return await encodeJpeg(image, quality);
   } finally {
-    file.delete();
     image.release();
   }
 }
