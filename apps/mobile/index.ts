@@ -1,3 +1,2 @@
-// Background tasks are defined here, since a start without a screen loads no route.
-import '@/engine/location-task';
+import '@/background';
 import 'expo-router/entry';

@@ -10,7 +10,7 @@ export { type Choice, ChoiceGroup } from './components/ChoiceGroup';
 export { ActionSheet, Confirm, type MenuAction } from './components/dialogs';
 export { EmptyState, Loading } from './components/EmptyState';
 export { IconButton } from './components/IconButton';
-export { initialOf } from './components/initial';
+export { avatarTint, initialOf } from './components/initial';
 export { Layer } from './components/Layer';
 export { ListRow } from './components/ListRow';
 export { ProgressRing } from './components/ProgressRing';

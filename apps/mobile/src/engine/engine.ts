@@ -1,9 +1,16 @@
 import { type Engine, openEngine } from '@nudge/client';
 import { engineOptions } from '@/platform/device';
+import { reportError } from '@/platform/errors';
 import { openPorts } from '@/platform/ports';
 import { forgetAccountPreferences, reloadPreferences } from '@/platform/preferences';
 
 let opening: Promise<Engine> | undefined;
+const companions: ((engine: Engine) => void)[] = [];
+
+/** For work that must follow the engine whatever opened it. Call it before anything has. */
+export function onEngineOpened(companion: (engine: Engine) => void): void {
+  companions.push(companion);
+}
 
 async function open(): Promise<Engine> {
   const engine = await openEngine(await openPorts(), engineOptions());
@@ -14,6 +21,13 @@ async function open(): Promise<Engine> {
     userId = engine.getState().me?.userId;
     if (previous !== undefined && previous !== userId) forgetAccountPreferences();
   });
+  for (const companion of companions) {
+    try {
+      companion(engine);
+    } catch (error) {
+      reportError(error);
+    }
+  }
   return engine;
 }
 

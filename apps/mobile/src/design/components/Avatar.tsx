@@ -5,7 +5,7 @@ import { Icon } from '../icons/Icon';
 import { useTheme } from '../ThemeProvider';
 import type { ColorRole } from '../themes';
 import { radius, size as sizes } from '../tokens';
-import { initialOf } from './initial';
+import { avatarTint, initialOf } from './initial';
 
 interface Props {
   name: string;
@@ -19,13 +19,10 @@ interface Props {
 /** As text in a page, the initial would count as part of the visible label of the button around it. */
 const drawnByCss = Platform.OS === 'web';
 
-function hash(text: string): number {
-  return [...text].reduce((sum, letter) => (sum * 31 + (letter.codePointAt(0) ?? 0)) % 65_521, 0);
-}
-
 /** Hidden from screen readers: the label of the row or tile around it says the name and the badges. */
 export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favourite }: Props): ReactElement {
-  const { colors, avatarTints } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const [brokenUri, setBrokenUri] = useState<string>();
   const initial = initialOf(name);
   const badgeSize = Math.max(20, Math.round(size * 0.34));
@@ -45,7 +42,7 @@ export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favou
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <View style={[styles.face, { backgroundColor: avatarTints[hash(name) % avatarTints.length] }]}>
+      <View style={[styles.face, { backgroundColor: avatarTint(theme, name) }]}>
         {initial ? (
           <NativeText
             allowFontScaling={false}

@@ -1,6 +1,7 @@
 import type { Cancel, Engine } from '@nudge/client';
 import { startCrashReports } from '@/features/crashes';
 import { startPagerCheck } from '@/features/pager-check';
+import { startAppIcon } from '@/platform/app-icon';
 import { isInFront, onFrontChange } from '@/platform/front';
 import { startPush } from '@/platform/push';
 
@@ -12,7 +13,13 @@ function stayConnected(engine: Engine): Cancel {
 }
 
 /** What runs for as long as the app has a screen, signed in or not. */
-const services: ((engine: Engine) => Cancel)[] = [stayConnected, startCrashReports, startPush, startPagerCheck];
+const services: ((engine: Engine) => Cancel)[] = [
+  stayConnected,
+  startCrashReports,
+  startPush,
+  startPagerCheck,
+  startAppIcon,
+];
 
 export function startServices(engine: Engine): Cancel {
   const stops = services.map((start) => start(engine));

@@ -1,0 +1,2 @@
+// A browser's background work is its service worker's.
+export {};

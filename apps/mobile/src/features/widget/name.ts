@@ -1,0 +1,1 @@
+export const WIDGET_NAME = 'Pager';

@@ -1,0 +1,1 @@
+pod 'PagerLedger', :path => '../modules/ringing/ledger'
