@@ -84,6 +84,8 @@ export class Session {
     const { identity } = this;
     if (!identity) return;
     const { serverUrl, deviceId, refreshToken } = identity;
+    // Before the commit, which is when the state first reads as signed out.
+    this.wasRevoked = reason === 'revoked';
     const wiped = await cache.write(async (change) => {
       // Another process on this store may have signed in since.
       if (change.docs.session?.deviceId !== deviceId) return false;
@@ -96,7 +98,6 @@ export class Session {
     });
     if (wiped) await ports.secrets.write(null);
     if (this.identity !== identity) return;
-    this.wasRevoked = reason === 'revoked';
     this.#become(null);
     await cache.scrub();
   }
