@@ -11,6 +11,7 @@ import { addSendCommand } from './commands/send.ts';
 import { addServeCommand } from './commands/serve.ts';
 import { addSosCommands } from './commands/sos.ts';
 import { addWatchCommand } from './commands/watch.ts';
+import { reportFailure } from './terminal/failure.ts';
 import { examples } from './terminal/help.ts';
 import { Output } from './terminal/output.ts';
 
@@ -19,7 +20,7 @@ WHO is a pager ID or a contact's name. NUDGE_HOME is the folder of this device's
 Exit codes: 0 done, 1 refused, 2 wrong usage, 3 not done yet.
 This is not an emergency service. In danger, call your local emergency number first.`;
 
-export function createProgram(): Command {
+function createProgram(): Command {
   const program: Command = new Command('nudge')
     .description('Page the people who have accepted you, end-to-end encrypted.')
     .version(manifest.version)
@@ -58,4 +59,14 @@ export function createProgram(): Command {
   program.commandsGroup('Hosting:');
   addServeCommand(program, output);
   return program;
+}
+
+export async function run(): Promise<void> {
+  // The reader has gone, as after `nudge watch | head -1`. What it did not get is not reported as delivered.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+  try {
+    await createProgram().parseAsync();
+  } catch (error) {
+    process.exitCode = reportFailure(error);
+  }
 }

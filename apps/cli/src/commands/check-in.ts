@@ -1,4 +1,5 @@
 import type { Engine } from '@nudge/client';
+import { PagerError } from '@nudge/protocol';
 import type { Command } from 'commander';
 import { DEFAULT_SOS_MESSAGE, type Device, warnIfOffline, withDevice } from '../device/open.ts';
 import { submit } from '../device/submit.ts';
@@ -38,7 +39,9 @@ export function addCheckInCommands(program: Command, output: Output): void {
       async (device) => {
         const { engine } = device;
         refuseIfMissed(engine);
-        if (!engine.getState().checkIn) throw refused('not_found', checkInLine(null, engine.now()));
+        if (!engine.getState().checkIn) {
+          throw device.online ? refused('not_found', checkInLine(null, engine.now())) : new PagerError('offline');
+        }
         await submit(device, () => give(engine), 'This has not gone through yet: the deadline still stands.');
         refuseIfMissed(engine);
         await printTimer(engine, done);

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { withDevice } from '../device/open.ts';
-import { findById } from '../input/id-prefix.ts';
+import { findById } from '../input/id.ts';
 import { deviceLine } from '../show/account.ts';
 import { wrongUsage } from '../terminal/failure.ts';
 import { examples } from '../terminal/help.ts';

@@ -5,7 +5,7 @@ import { type DeviceSummary, parseInput, typedDisplayName, typedEmail, typedServ
 import type { Command } from 'commander';
 import { homeFolder } from '../device/home.ts';
 import { requireSignIn, withEngine } from '../device/open.ts';
-import { findById } from '../input/id-prefix.ts';
+import { findById } from '../input/id.ts';
 import { deviceLine, meJson, meLines } from '../show/account.ts';
 import { refused, wrongUsage } from '../terminal/failure.ts';
 import { examples } from '../terminal/help.ts';

@@ -4,14 +4,14 @@ import { id as nudgeId } from '@nudge/protocol';
 import { type Command, InvalidArgumentError } from 'commander';
 import { type Device, warnIfOffline, withDevice } from '../device/open.ts';
 import { flushReceipts, reportPrinted, submit } from '../device/submit.ts';
-import { findById } from '../input/id-prefix.ts';
+import { findById } from '../input/id.ts';
 import { findContact } from '../input/who.ts';
-import { nudgeJson, nudgeLine } from '../show/nudges.ts';
+import { asPrinted, nudgeJson, nudgeLine } from '../show/nudges.ts';
 import { messageOf, refused } from '../terminal/failure.ts';
 import { examples } from '../terminal/help.ts';
 import type { Output } from '../terminal/output.ts';
 
-const ID_HELP = "a nudge's id, or its first characters";
+const ID_HELP = "a nudge's id as any command shows it, or its first characters";
 
 function parseCount(typed: string): number {
   if (!/^[1-9]\d{0,8}$/.test(typed)) throw new InvalidArgumentError('Give a whole number, 1 or more.');
@@ -55,7 +55,11 @@ export function addNudgeCommands(program: Command, output: Output): void {
       withDevice(async (device) => {
         const nudges = (await device.engine.nudges.waiting()).flatMap((group) => group.nudges);
         nudges.sort((one, other) => one.createdAt - other.createdAt);
-        await printList(device, nudges, 'Nothing is waiting.');
+        await printList(
+          device,
+          nudges.map((nudge) => asPrinted(nudge, 'delivered')),
+          'Nothing is waiting.',
+        );
         await flushReceipts(device);
       }),
     );
@@ -72,7 +76,11 @@ export function addNudgeCommands(program: Command, output: Output): void {
         const contact = findContact(device.engine, who.join(' '));
         const thread = await nudges.thread(contact.userId);
         const shown = thread.filter((nudge, index) => nudge.unseen || index >= thread.length - last);
-        await printList(device, shown, `No nudges with ${contact.displayName} yet.`);
+        await printList(
+          device,
+          shown.map((nudge) => asPrinted(nudge, 'seen')),
+          `No nudges with ${contact.displayName} yet.`,
+        );
         // One by one, because another command may have stored a nudge that was not printed here.
         for (const nudge of shown) if (nudge.unseen) await nudges.markSeen(nudge.id);
         await flushReceipts(device);

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Engine, EngineState, IncomingSos } from '@nudge/client';
-import { MINUTE, parseInput, SECOND, timings, typedSosMessage } from '@nudge/protocol';
+import { MINUTE, PagerError, parseInput, SECOND, timings, typedSosMessage } from '@nudge/protocol';
 import type { Command } from 'commander';
 import {
   DEFAULT_SOS_MESSAGE,
@@ -34,6 +34,7 @@ async function countDown(signal: AbortSignal): Promise<void> {
 
 /** Once the command has ended nothing would retry, so it stays until the server has the SOS. */
 async function waitForServer(engine: Engine, signal: AbortSignal): Promise<void> {
+  note('Sending your SOS…');
   let warned = false;
   const check = ({ ownSos }: EngineState): true | undefined => {
     requireSignIn(engine);
@@ -104,7 +105,8 @@ function addSenderCommands(sos: Command, output: Output): void {
       withSos(async (device) => {
         const { ownSos } = device.engine.getState();
         if (!ownSos) {
-          warnIfOffline(device);
+          // Another device, or a missed check-in, may have started one since this device last heard.
+          if (!device.online) throw new PagerError('offline');
           return output.print(null, 'You have no active SOS.');
         }
         await submit(device, () => device.engine.sos.resolve(), 'Your contacts have not been told yet.');

@@ -46,7 +46,8 @@ async function watch(engine: Engine, output: Output): Promise<void> {
   const me = requireSignIn(engine);
   await output.print({ type: 'ready', ...personJson(me), online }, `Watching as ${nameAndId(me)}. Ctrl-C stops.`);
   const backlog = await backlogOf(engine);
-  pending = [...backlog, ...pending.filter(({ type }) => type !== 'sos.alert')];
+  const sosIds = backlog.flatMap((happening) => (happening.type === 'sos.alert' ? happening.sos.id : []));
+  pending = [...backlog, ...pending.filter((heard) => heard.type !== 'sos.alert' || !sosIds.includes(heard.sos.id))];
 
   const printer = new Printer(engine, output);
   const ringer = startRinger(engine, output);

@@ -1,5 +1,6 @@
 import type { Engine, NudgeView } from '@nudge/client';
 import { type ErrorBody, PagerError } from '@nudge/protocol';
+import { reachesByPrinting } from '../show/nudges.ts';
 import { notDoneYet } from '../terminal/failure.ts';
 import { type Device, requireSignIn } from './open.ts';
 
@@ -24,9 +25,9 @@ export async function submit(
   if (!reached || engine.getState().outboxCount > 0) throw notDoneYet(meanwhile, STILL_QUEUED);
 }
 
-/** Reports nudges that were just printed. One that this device cannot read has not reached the person. */
+/** Reports nudges that were just printed. */
 export async function reportPrinted(engine: Engine, nudges: readonly NudgeView[]): Promise<void> {
-  const shown = nudges.filter((nudge) => nudge.direction === 'received' && nudge.content.kind !== 'unreadable');
+  const shown = nudges.filter(reachesByPrinting);
   if (shown.length > 0) await engine.nudges.markDelivered(shown.map((nudge) => nudge.id));
 }
 

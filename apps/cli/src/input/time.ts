@@ -21,8 +21,8 @@ export function parseDuration(typed: string): number {
 
 /** A bare number is seconds. */
 export function parseSeconds(typed: string): number {
-  if (!/^\d+(\.\d+)?$/.test(typed)) return parseDuration(typed);
-  return Number(typed) * SECOND;
+  if (!/^\d/.test(typed)) throw new InvalidArgumentError('Give a number of seconds. A text goes before --wait.');
+  return /^\d+(\.\d+)?$/.test(typed) ? Number(typed) * SECOND : parseDuration(typed);
 }
 
 /** `21:30`, `9:30` or `9pm`, as HH:MM. */

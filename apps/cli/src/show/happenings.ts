@@ -1,5 +1,5 @@
 import type { Engine, Happening } from '@nudge/client';
-import { contactOf, nudgeJson, nudgeLine, shortId, stateOf } from './nudges.ts';
+import { asPrinted, contactOf, nudgeJson, nudgeLine, shortId, stateOf } from './nudges.ts';
 import { nameAndId, nameOf, personJson } from './people.ts';
 import { incomingSosJson, incomingSosLines, positionText } from './sos.ts';
 import { formatTime } from './time.ts';
@@ -15,9 +15,11 @@ export function showHappening(engine: Engine, happening: Happening): Shown {
   const say = (json: object, sentence: string): Shown => ({ json, lines: [`${formatTime(now, now)}  ${sentence}`] });
   switch (happening.type) {
     case 'nudge.received': {
-      const { nudge } = happening;
-      const isFresh = nudge.state === 'sent' || nudge.state === 'delivered';
-      return { json: nudgeJson(engine, nudge), lines: [nudgeLine(engine, nudge, { withState: !isFresh })] };
+      const nudge = asPrinted(happening.nudge, 'delivered');
+      return {
+        json: nudgeJson(engine, nudge),
+        lines: [nudgeLine(engine, nudge, { withState: nudge.state !== 'delivered' })],
+      };
     }
     case 'nudge.status': {
       const { nudge } = happening;

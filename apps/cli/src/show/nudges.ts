@@ -1,12 +1,23 @@
 import type { Engine, NudgeContent, NudgeView } from '@nudge/client';
-import { toTimestamp } from '@nudge/protocol';
+import { isFurther, toTimestamp } from '@nudge/protocol';
 import { everyoneIn, nameOf, type Someone } from './people.ts';
 import { formatSpan, formatTime } from './time.ts';
 
-export const shortId = (id: string): string => id.slice(0, 8);
+/** An id starts with the time at which it was made, so its end is what tells it from its neighbours. */
+export const shortId = (id: string): string => id.slice(-8);
 
 export function contactOf(engine: Engine, contactId: string): Someone | undefined {
   return everyoneIn(engine.getState()).find((person) => person.userId === contactId);
+}
+
+/** One that this device cannot read has not reached the person, even when it is listed. */
+export const reachesByPrinting = ({ direction, content }: NudgeView): boolean =>
+  direction === 'received' && content.kind !== 'unreadable';
+
+/** A nudge as it stands once it is on the screen. Its receipt follows the printing. */
+export function asPrinted(nudge: NudgeView, progress: 'delivered' | 'seen'): NudgeView {
+  if (!reachesByPrinting(nudge) || !isFurther(progress, nudge.progress ?? 'sent')) return nudge;
+  return { ...nudge, progress, state: nudge.state === nudge.progress ? progress : nudge.state };
 }
 
 export function nudgeJson(engine: Engine, nudge: NudgeView): object {

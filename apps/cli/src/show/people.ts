@@ -31,7 +31,7 @@ export function contactJson(contact: Contact): object {
 
 const RING_LEVELS: Record<RingLevel, string | null> = {
   rings: 'rings through silent',
-  may_not_ring: 'may not ring',
+  may_not_ring: 'their device may not ring',
   signed_out: 'signed out',
   hidden: null,
 };
@@ -41,7 +41,7 @@ export function contactLine(contact: Contact): string {
     contact.missedCount > 0 && `${contact.missedCount} missed`,
     contact.isFavourite && 'favourite',
     contact.isEmergency && 'emergency contact',
-    !contact.mayRing && 'may not ring you',
+    !contact.mayRing && 'notes only',
     !contact.inSos && 'left out of your SOS',
     contact.letsMeRing ? RING_LEVELS[contact.ringLevel] : 'takes only notes from you',
   ].filter(Boolean);

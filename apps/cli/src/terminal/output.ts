@@ -1,16 +1,21 @@
-import { inertJson, inertLine } from './text.ts';
+import { inertJson, inertLine, wrapLine } from './text.ts';
 
 type Lines = string | readonly string[];
 
-const toText = (lines: Lines): string =>
-  [lines]
+function toText(lines: Lines, stream: NodeJS.WriteStream): string {
+  const fit = (line: string): string => (stream.isTTY && stream.columns > 0 ? wrapLine(line, stream.columns) : line);
+  return [lines]
     .flat()
-    .map((line) => `${inertLine(line)}\n`)
+    .map(
+      (line) => `${fit(inertLine(line))}
+`,
+    )
     .join('');
+}
 
 /** Progress, warnings and errors: for the person, and never on stdout. */
 export function note(lines: Lines): void {
-  process.stderr.write(toText(lines));
+  process.stderr.write(toText(lines, process.stderr));
 }
 
 /** The only way to stdout, so that no name or text reaches a terminal unescaped. */
@@ -23,7 +28,7 @@ export class Output {
 
   /** Resolves once it is written, which is when a nudge in it counts as shown. */
   print(json: unknown, lines: Lines): Promise<void> {
-    const text = this.wantsJson() ? `${inertJson(json)}\n` : toText(lines);
+    const text = this.wantsJson() ? `${inertJson(json)}\n` : toText(lines, process.stdout);
     return new Promise((resolve, reject) => process.stdout.write(text, (error) => (error ? reject(error) : resolve())));
   }
 

@@ -1,3 +1,5 @@
+import wrapAnsi from 'wrap-ansi';
+
 /** What a terminal acts on instead of showing: controls, line separators, and marks that reorder a line. */
 const ACTIVE = /[\p{Cc}\p{Zl}\p{Zp}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
 const STAND_INS: Record<string, string> = { '\n': ' ↵ ', '\t': ' ' };
@@ -9,4 +11,14 @@ export const inertLine = (text: string): string => text.replace(ACTIVE, (charact
 export function inertJson(value: unknown): string {
   const escaped = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
   return JSON.stringify(value).replace(ACTIVE, escaped);
+}
+
+const HANGING_INDENT = '       ';
+const NARROWEST_TEXT = 20;
+
+/** Left to the terminal, a long text would continue at the margin, where it could pass for a line of its own. */
+export function wrapLine(line: string, columns: number): string {
+  const width = Math.max(NARROWEST_TEXT, columns - HANGING_INDENT.length);
+  const [first = '', ...rest] = wrapAnsi(line, width, { hard: true, trim: false }).split('\n');
+  return [first, ...rest.map((part) => HANGING_INDENT + part.trimStart())].join('\n');
 }

@@ -1,9 +1,8 @@
-import { createInterface } from 'node:readline';
 import type { Cancel, Engine, Ring } from '@nudge/client';
 import { checkInLine } from '../show/sos.ts';
 import { messageOf } from '../terminal/failure.ts';
 import { note, type Output } from '../terminal/output.ts';
-import { atTerminal } from '../terminal/prompt.ts';
+import { listenForEnter } from './enter-key.ts';
 
 const BELL_EVERY_MS = 1400;
 
@@ -13,13 +12,11 @@ function reasonFor(engine: Engine, { subject }: Ring): string[] {
   return subject === 'test' ? ['This is a test of your pager.'] : [];
 }
 
-/** Rings the terminal for as long as anything rings. Enter acknowledges the first ring that it was offered for. */
+/** Rings the terminal for as long as anything rings. Enter acknowledges the ring that is sounding. */
 export function startRinger(engine: Engine, output: Output): { update(): void; stop: Cancel } {
   let sounding: Ring | undefined;
   let bell: NodeJS.Timeout | undefined;
-  // A job in the background is stopped when it reads the terminal, so keys are read only beside a visible output.
-  const keys = atTerminal() && process.stdout.isTTY ? createInterface({ input: process.stdin, terminal: false }) : null;
-  keys?.on('line', () => {
+  const enter = listenForEnter(() => {
     if (sounding) engine.ringing.acknowledge(sounding).catch((error) => note(`Not acknowledged: ${messageOf(error)}`));
   });
 
@@ -31,7 +28,8 @@ export function startRinger(engine: Engine, output: Output): { update(): void; s
     if (!first) return;
     note(reasonFor(engine, first));
     const caller = first.from ? ` for ${first.from.displayName}` : '';
-    if (keys) note(`Ringing${caller}. Press Enter to ${first.subject === 'nudge' ? 'acknowledge' : 'silence it'}.`);
+    if (enter.isHeard())
+      note(`Ringing${caller}. Press Enter to ${first.subject === 'nudge' ? 'acknowledge' : 'silence it'}.`);
     output.bell();
     bell = setInterval(() => output.bell(), BELL_EVERY_MS);
   }
@@ -40,7 +38,7 @@ export function startRinger(engine: Engine, output: Output): { update(): void; s
     update,
     stop() {
       clearInterval(bell);
-      keys?.close();
+      enter.stop();
     },
   };
 }
