@@ -2,7 +2,10 @@ import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { typedEmail } from '@nudge/protocol';
+import { appleSettings } from './features/apple/settings.ts';
+import { crashSettings } from './features/crashes/settings.ts';
 import { mediaSettings } from './infra/media-store/settings.ts';
+import { pushSettings } from './infra/push/settings.ts';
 import {
   address,
   type Environment,
@@ -89,14 +92,33 @@ export const settings = {
   },
   mapAttribution: { variable: 'NUDGE_MAP_ATTRIBUTION', help: 'The credit that the tile provider asks for.', ...text },
   ...mediaSettings,
+  ...pushSettings,
+  ...appleSettings,
+  ...crashSettings,
 } as const satisfies Record<string, Setting<unknown>>;
 
 export type Config = Values<typeof settings>;
+
+/** Settings that are of no use without others. */
+const NEEDS: Partial<Record<keyof Config, (keyof Config)[]>> = {
+  apnsKey: ['apnsKeyId', 'appleTeamId', 'appleBundleId'],
+  apnsKeyId: ['apnsKey'],
+  appleSignInKey: ['appleSignInKeyId', 'appleTeamId', 'appleBundleId'],
+  appleSignInKeyId: ['appleSignInKey'],
+  s3Url: ['s3AccessKeyId', 's3SecretAccessKey'],
+  s3AccessKeyId: ['s3Url'],
+};
 
 export function readConfig(environment: Environment): Config {
   const config = readSettings(settings, environment);
   if (config.mapTilesUrl && !config.mapAttribution) {
     throw new StartupError('NUDGE_MAP_TILES_URL needs NUDGE_MAP_ATTRIBUTION, the credit to show on the map.');
+  }
+  for (const [name, needed] of Object.entries(NEEDS) as [keyof Config, (keyof Config)[]][]) {
+    const lacking = needed.filter((other) => config[other] === null).map((other) => settings[other].variable);
+    if (config[name] !== null && lacking.length > 0) {
+      throw new StartupError(`${settings[name].variable} needs ${lacking.join(' and ')} too.`);
+    }
   }
   return config;
 }

@@ -7,12 +7,15 @@ import { type Clock, systemClock } from './infra/clock.ts';
 import { type Database, openDatabase, type PoolLimits } from './infra/db/database.ts';
 import { migrate } from './infra/db/migrate.ts';
 import { sharedSecret } from './infra/db/secrets.ts';
+import { createTellHost, type TellHost } from './infra/host-notices.ts';
 import { createLog, type Log, type LogStream } from './infra/log.ts';
 import { createMailer, type Mailer } from './infra/mail/mailer.ts';
 import { openMediaStore } from './infra/media-store/index.ts';
 import type { MediaStore } from './infra/media-store/store.ts';
 import { PendingWork } from './infra/pending-work.ts';
 import type { PushGateway } from './infra/push/gateway.ts';
+import { createPushGateway } from './infra/push/services.ts';
+import { createWebPush } from './infra/push/web-push.ts';
 import { createRateLimits, type RateLimits } from './infra/rate-limits.ts';
 import { Hub } from './infra/realtime/hub.ts';
 import { createScheduler, type Scheduler } from './infra/scheduler/scheduler.ts';
@@ -29,6 +32,8 @@ export interface Context {
   sosDb: Database;
   /** The connection of the nudge batcher. */
   nudgeDb: Database;
+  /** The connections of the push worker, which no call can use up. */
+  pushDb: Database;
   hub: Hub;
   scheduler: Scheduler;
   /** Calls and reads that are under way. A shutdown waits for them. */
@@ -39,7 +44,10 @@ export interface Context {
   hash(text: string): Buffer;
   mailer: Mailer;
   mediaStore: MediaStore;
-  pushGateway?: PushGateway;
+  pushGateway: PushGateway;
+  /** The public key that browsers subscribe with. */
+  webPushKey: string;
+  tellHost: TellHost;
 }
 
 /** Parts that code may swap. No setting reaches them, so a running server's clock cannot be moved. */
@@ -47,7 +55,7 @@ export interface Overrides {
   clock?: Clock;
   /** Standard error unless given. */
   logStream?: LogStream;
-  /** Where sign-in codes are printed when there is no mail server. Standard output unless given. */
+  /** Where the host is told of faults, and of sign-in codes when there is no mail server. Standard output unless given. */
   terminal?: LogStream;
   mailer?: Mailer;
   mediaStore?: MediaStore;
@@ -81,6 +89,13 @@ export async function createContext(options: ContextOptions): Promise<Context> {
   const hashKey = await sharedSecret(db, 'hash');
   const hash = (text: string): Buffer => createHmac('sha256', hashKey).update(text).digest();
 
+  const terminal = overrides.terminal ?? process.stdout;
+  const tellHost = createTellHost(terminal, clock);
+  const hub = new Hub((): Context => context, { databaseUrl, log });
+  const webPush = await createWebPush(config, clock, db);
+  const pushGateway = overrides.pushGateway ?? createPushGateway({ config, clock, log, hub, tellHost }, webPush);
+  onClose(() => pushGateway.close());
+
   const context: Context = {
     config,
     features,
@@ -89,15 +104,18 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     db,
     sosDb: openPool({ connections: 4, timeoutMs: timings.callTimeout }),
     nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout }),
-    hub: new Hub(() => context, { databaseUrl, log }),
+    pushDb: openPool({ connections: 2 }),
+    hub,
     scheduler: createScheduler(clock, log),
     pending: new PendingWork(),
     tokens: await createTokens(await sharedSecret(db, 'tokens'), clock),
     rateLimits: createRateLimits({ db, clock, config, hash }),
     hash,
-    mailer: overrides.mailer ?? createMailer(config, overrides.terminal ?? process.stdout),
+    mailer: overrides.mailer ?? createMailer(config, terminal),
     mediaStore: overrides.mediaStore ?? (await openMediaStore(config)),
-    pushGateway: overrides.pushGateway,
+    pushGateway,
+    webPushKey: webPush.publicKey,
+    tellHost,
   };
   return context;
 }

@@ -55,6 +55,7 @@ create table devices (
   -- The newest few, since a repeated sign-in cannot know which of its replies arrived.
   refresh_hashes text[] not null,
   push jsonb,
+  push_registered_at timestamptz,
   ring_level text not null default 'may_not_ring',
   created_at timestamptz not null,
   last_seen_at timestamptz not null,
@@ -189,15 +190,28 @@ create table pushes (
   payload jsonb not null,
   -- Set only where the device row has lost its address: the push that says it was signed out.
   address jsonb,
-  attempts int not null default 0,
+  lane smallint not null generated always as (
+    case payload ->> 'alert' when 'sos' then 0 when 'normal' then 2 else 1 end
+  ) stored,
+  failures int not null default 0,
+  was_accepted boolean not null default false,
+  is_confirmed boolean not null default false,
   due_at timestamptz not null
-);
+) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
 create index on pushes (due_at);
+create index on pushes (lane, due_at);
+create index on pushes (device_id);
 
 create function enqueue_pushes(orders jsonb) returns int language plpgsql as $$
 declare
   queued int;
 begin
+  -- A stop or a new round ends the earlier rings of its id, also on the device that it is not sent to.
+  delete from pushes p using jsonb_to_recordset(orders) as o (payload jsonb), devices d
+  where o.payload ->> 'alert' in ('stop', 'sos') and d.user_id = (o.payload ->> 'to')::uuid and p.device_id = d.id
+    and p.payload -> 'id' = o.payload -> 'id' and p.payload ->> 'alert' in ('urgent', 'sos')
+    and p.payload -> 'round' <= o.payload -> 'round';
+
   insert into pushes (device_id, user_id, payload, due_at)
   select d.id, d.user_id, o.payload, o."dueAt"
   from jsonb_to_recordset(orders) as o (payload jsonb, "deviceId" uuid, "exceptDeviceId" uuid, "dueAt" timestamptz)

@@ -1,4 +1,5 @@
 import type { Migration } from '../infra/db/migrate.ts';
+import { apple } from './apple.ts';
 import { checkIn } from './check-in.ts';
 import { core } from './core.ts';
 import { media } from './media.ts';
@@ -6,4 +7,4 @@ import { nudges } from './nudges.ts';
 import { sos } from './sos.ts';
 
 /** In the order that they apply. Once released, a migration never changes: a new one follows it. */
-export const migrations: Migration[] = [core, nudges, sos, checkIn, media];
+export const migrations: Migration[] = [core, nudges, sos, checkIn, media, apple];

@@ -2,7 +2,7 @@ import { PagerError } from '@nudge/protocol';
 import type { Caller, Handler } from '../../feature.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { type Transaction, transact } from '../../infra/db/transaction.ts';
-import { noticePush } from '../../infra/push/queue.ts';
+import { confirmPushes, noticePush } from '../../infra/push/queue.ts';
 import { withContacts } from '../circle/index.ts';
 import { announceToRecipients, escalate } from './escalation.ts';
 import { type Round, sosPush } from './pushes.ts';
@@ -32,6 +32,7 @@ async function noteReceipt(tx: Transaction, recipient: Recipient, caller: Caller
   // A round that has not rung yet cannot be acknowledged.
   const silenced = Math.min(round, recipient.round);
   const silences = silenced > recipient.silencedRound;
+  await confirmPushes(tx, caller.deviceId, sosId);
   if (delivered && !silences) return;
   await tx.query(
     `update sos_recipients set delivered_at = coalesce(delivered_at, $3), silenced_round = greatest(silenced_round, $4)

@@ -29,3 +29,11 @@ export async function enqueuePushes(db: Queryable, orders: PushOrder[], now: num
   const [row] = await db.query<{ queued: number }>('select enqueue_pushes($1) as queued', [JSON.stringify(rows)]);
   return row?.queued ?? 0;
 }
+
+/** A device has the SOS, so it is not pushed there again for want of a receipt. */
+export async function confirmPushes(db: Queryable, deviceId: string, sosId: string): Promise<void> {
+  await db.query(
+    `update pushes set is_confirmed = true where device_id = $1 and payload ->> 'id' = $2 and not is_confirmed`,
+    [deviceId, sosId],
+  );
+}

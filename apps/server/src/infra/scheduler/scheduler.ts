@@ -12,6 +12,8 @@ export interface Job {
   pollMs?: number;
   /** Resolves when work that `run` left going in the background has ended. */
   settled?(): Promise<void>;
+  /** Ends that work at a shutdown, after the last `run`. */
+  close?(): Promise<void>;
 }
 
 export interface Scheduler {
@@ -112,6 +114,7 @@ export function createScheduler(clock: Clock, log: Log): Scheduler {
       isClosed = true;
       for (const lane of lanes.values()) lane.wake();
       await Promise.all(loops);
+      await Promise.all([...lanes.values()].map((lane) => lane.job.close?.()));
     },
   };
 }
