@@ -6,3 +6,4 @@ export { evaluateUntouched, heard } from './speaker.ts';
 export { DESKTOP, PHONE, Stage, WEB_BUILD } from './stage.ts';
 export { exactly, phrase, withoutMarks } from './text.ts';
 export { Visitor } from './visitor.ts';
+export { BrowserPushService, controlWorker } from './web-push.ts';

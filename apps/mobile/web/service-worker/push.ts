@@ -19,12 +19,12 @@ export async function retryReceipts(): Promise<void> {
   if (!(await sendQueuedReceipts())) throw new Error('The server cannot be reached.');
 }
 
-/** Stored first. Where a browser has no background sync, the next push or the next open tab sends it. */
+/** Stored first. Where a browser lacks or forbids background sync, the next push or the next open tab sends it. */
 async function sendReceipt(receipt: Receipt): Promise<void> {
   await queueReceipt(receipt);
   if (await sendQueuedReceipts()) return;
   const { sync } = self.registration as { sync?: { register(tag: string): Promise<void> } };
-  await sync?.register(RECEIPTS_SYNC);
+  await sync?.register(RECEIPTS_SYNC).catch(() => {});
 }
 
 export async function onPush(payload: PushPayload | undefined): Promise<void> {
