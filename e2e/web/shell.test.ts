@@ -1,0 +1,179 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setSuspended } from '@nudge/server';
+import { expect, onTestFinished, test } from 'vitest';
+import { axeViolations, evaluateUntouched, heard, notifications, openStage, WEB_BUILD } from './harness/index.ts';
+
+const pathOf = ({ page }) => new URL(page.url()).pathname;
+
+test('after a reload with no click, a ring raises a notification and sounds at the first touch', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([
+    stage.counterpart('Sam'),
+    stage.signUp('Maya', { permissions: ['notifications'] }),
+  ]);
+  await stage.connect(sam, maya);
+
+  await maya.page.close();
+  maya.page = await maya.context.newPage();
+  await maya.page.goto('/');
+  const words = () => evaluateUntouched(maya.page, 'document.body.innerText');
+  await expect.poll(words).toContain('Tap to turn on ringing');
+
+  await sam.nudge(maya, 'Wake up', { urgent: true });
+  await expect
+    .poll(() => notifications(maya.page))
+    .toEqual([{ title: 'Urgent nudge from Sam', body: 'Wake up', actions: ['Acknowledge'], requireInteraction: true }]);
+  expect(await heard(maya.page)).toMatchObject({ audible: false });
+
+  await maya.page.mouse.click(195, 200);
+  await expect.poll(() => heard(maya.page)).toMatchObject({ audible: true, looping: true });
+  await maya.button('Acknowledge').click();
+  await expect.poll(() => notifications(maya.page)).toEqual([]);
+  expect(await words()).not.toContain('Tap to turn on ringing');
+});
+
+test('a hidden tab that can neither sound nor notify reports no delivery until it is shown', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
+  await stage.connect(sam, maya);
+  await maya.page.close();
+  maya.page = await maya.context.newPage();
+  await maya.page.goto('/');
+  await expect.poll(() => evaluateUntouched(maya.page, 'document.body.innerText')).toContain('Tap to turn on ringing');
+  await maya.setHidden(true);
+
+  const id = await sam.nudge(maya, 'Are you there?');
+  await expect.poll(() => evaluateUntouched(maya.page, 'document.title')).toBe('(1) Urgent Nudge');
+  await stage.server.drain();
+  await sam.engine.sync();
+  expect(await sam.engine.nudges.get(id)).toMatchObject({ state: 'sent' });
+
+  await maya.setHidden(false);
+  await expect.poll(() => sam.engine.nudges.get(id)).toMatchObject({ state: 'delivered' });
+});
+
+test('a second tab waits, takes over when asked, and hands back when it closes', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
+  await stage.connect(sam, maya);
+  const first = maya.page;
+
+  maya.page = await maya.context.newPage();
+  await maya.page.goto('/');
+  await maya.text('Open in another tab').waitFor();
+  expect(await axeViolations(maya.page)).toEqual([]);
+  await maya.button('Use here').click();
+  await maya.face('Sam').waitFor();
+  await first.getByText('Open in another tab').waitFor();
+
+  await sam.nudge(maya, 'Which tab?', { urgent: true });
+  await maya.testId('incoming-urgent').waitFor();
+  expect(await heard(first)).toMatchObject({ looping: false });
+
+  await maya.page.close();
+  await first.getByTestId('incoming-urgent').getByText('Which tab?').waitFor();
+});
+
+test('the app opens with the server gone, and sends what was written once it is back', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
+  await stage.connect(sam, maya);
+  await maya.page.evaluate(() => navigator.serviceWorker.ready);
+
+  await stage.server.stop();
+  await maya.page.goto(`/thread/${sam.userId}`);
+  await maya.field('Nudge').fill('Written in a tunnel');
+  await maya.button('Send').click();
+  await maya.text('Waiting for connection').waitFor();
+  await maya.page.reload();
+  await maya.text('Written in a tunnel').waitFor();
+
+  await stage.server.start();
+  await maya.page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect
+    .poll(() => sam.engine.sync().then(() => sam.engine.nudges.thread(maya.userId)))
+    .toMatchObject([{ content: { text: 'Written in a tunnel' } }]);
+});
+
+test('a link survives sign-in, and signing out leaves nothing of it to the next person', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.counterpart('Maya')]);
+  const browser = await stage.visit({ path: `/add?id=${sam.pagerId}` });
+  await browser.field('Email address').waitFor();
+  await browser.page.reload();
+  await browser.signIn(maya.email);
+  expect((await browser.field('Their pager ID').inputValue()).replace(/\W/g, '')).toBe(sam.pagerId);
+
+  const devices = await maya.engine.account.listDevices();
+  await maya.engine.account.revokeDevice(devices.find(({ platform }) => platform === 'web').id);
+  await browser.text('You were signed out').waitFor();
+  expect(pathOf(browser)).toBe('/welcome');
+  await browser.signIn(sam.email);
+  await browser.testId('home').waitFor();
+  expect(pathOf(browser)).toBe('/');
+
+  await browser.page.goto('/no/such/place');
+  await browser.button('Go to your circle').click();
+  await browser.testId('home').waitFor();
+});
+
+test('an address that is neither HTTPS nor localhost says why it cannot work', async () => {
+  const stage = await openStage({ browserArgs: ['--host-resolver-rules=MAP pager.test 127.0.0.1, MAP * ~NOTFOUND'] });
+  const page = await stage.browser.newPage();
+  await page.goto(`http://pager.test:${new URL(stage.server.url).port}`);
+  await page.getByText('This address needs HTTPS').waitFor();
+});
+
+test('the focus follows a keyboard to the next screen and back', async () => {
+  const stage = await openStage();
+  const maya = await stage.signUp('Maya');
+  const focused = () => maya.page.evaluate(() => document.activeElement.ariaLabel ?? document.activeElement.outerHTML);
+
+  await maya.button('Settings').press('Enter');
+  await expect.poll(focused).toMatch(/^<h1.*>Settings</);
+  await maya.button('Back').press('Enter');
+  await expect.poll(focused).toBe('Settings');
+});
+
+test('a new release is fetched in the background, and runs from the next load', async () => {
+  const webDir = await mkdtemp(join(tmpdir(), 'nudge-web-'));
+  onTestFinished(() => rm(webDir, { recursive: true, force: true }));
+  await cp(WEB_BUILD, webDir, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+  const stage = await openStage({ webDir });
+  const { page } = await stage.visit();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const [firstCache] = await page.evaluate(() => caches.keys());
+
+  const edit = async (file, from, to) =>
+    writeFile(join(webDir, file), (await readFile(join(webDir, file), 'utf8')).replaceAll(from, to));
+  for (const release of ['second', 'third']) {
+    await edit('index.html', /<html[^>]*>/g, `<html data-release="${release}">`);
+    await edit('service-worker.js', /id:"(\w{16}|second)"/g, `id:"${release}"`);
+    await stage.server.restart();
+    await page.evaluate(async () => {
+      const takenOver = new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
+      await (await navigator.serviceWorker.ready).update();
+      await takenOver;
+    });
+    expect(await page.locator('html').getAttribute('data-release')).not.toBe(release);
+    await page.reload();
+    expect(await page.locator('html').getAttribute('data-release')).toBe(release);
+  }
+  await page.getByLabel('Email address').waitFor();
+  expect(firstCache).toMatch(/^app-/);
+  expect(await page.evaluate(() => caches.keys())).toEqual(['app-second', 'app-third']);
+});
+
+test('a suspended account is told so, and gets its circle back when that is lifted', async () => {
+  const stage = await openStage();
+  const maya = await stage.signUp('Maya');
+  await setSuspended(stage.server.context, maya.pagerId, true);
+  await maya.text('This account is suspended').waitFor();
+  expect(await axeViolations(maya.page)).toEqual([]);
+
+  await setSuspended(stage.server.context, maya.pagerId, false);
+  await maya.button('Check again').click();
+  await maya.testId('home').waitFor();
+});
