@@ -10,6 +10,7 @@ import { ContactTile } from './ContactTile';
 import { EmptyCircle } from './EmptyCircle';
 import { HomeDock } from './HomeDock';
 import { useHomeBanners } from './useHomeBanners';
+import { useTall } from './useTall';
 
 /** Up to this many people get two large faces to a row. */
 const FEW = 4;
@@ -22,7 +23,8 @@ function useGrid(people: number): { columns: number; faceSize: number } {
   const room = (useWide() ? size.sidebar : Math.min(width, size.column)) - 2 * space.md;
   const fitting = Math.floor(room / (NARROWEST_TILE * Math.sqrt(Math.max(1, useFontScale()))));
   if (people <= FEW) return { columns: 2, faceSize: LARGE_FACE };
-  return { columns: Math.max(2, fitting), faceSize: size.homeAvatar };
+  const columns = Math.max(2, fitting);
+  return { columns, faceSize: Math.min(size.homeAvatar, Math.floor(room / columns) - space.gutter) };
 }
 
 /** Home on a phone, and the pane beside every other screen in a wide window. */
@@ -40,8 +42,10 @@ export function CircleScreen(): ReactElement {
   swaps.current = wide && path !== '/';
   const open = useCallback((href: string) => (swaps.current ? router.replace(href) : router.navigate(href)), []);
   const openThread = useCallback((contactId: string) => open(`/thread/${contactId}`), [open]);
-  // The faces come first, so only the most pressing banner stands above them.
-  const [topBanner, ...otherBanners] = useHomeBanners(open);
+  const banners = useHomeBanners(open);
+  // The faces come first, so only the most pressing banners stand above them.
+  const fitting = useTall() ? 2 : 1;
+  const above = contacts.length === 0 ? banners.length : fitting;
 
   return (
     <Screen
@@ -77,8 +81,7 @@ export function CircleScreen(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.cards}>
-            {topBanner}
-            {contacts.length === 0 && otherBanners}
+            {banners.slice(0, above)}
             {timerRuns && <CheckInCard />}
           </View>
         }
@@ -86,7 +89,7 @@ export function CircleScreen(): ReactElement {
         ListFooterComponent={
           contacts.length > 0 ? (
             <>
-              {otherBanners}
+              {banners.slice(above)}
               {!timerRuns && <CheckInCard />}
             </>
           ) : null

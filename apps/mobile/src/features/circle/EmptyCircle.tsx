@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, EmptyState, space, Text, useFontScale, useWide } from '@/design';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, space, Text, useWide } from '@/design';
 import { useMe } from '@/engine';
 import { PagerIdStrip } from '@/features/account';
 import { t } from '@/locale';
-
-const ROOM_FOR_MASCOT = 760;
+import { useTall } from './useTall';
 
 export function EmptyCircle({ onAdd }: { onAdd: () => void }): ReactElement {
   const { mascot } = useMe();
-  const roomy = useWindowDimensions().height / useFontScale() >= ROOM_FOR_MASCOT;
+  const tall = useTall();
   // A wide window shows the mascot beside the circle.
   const wide = useWide();
   const title = t('Add someone with their pager ID');
   const action = { label: t('Add someone'), icon: 'plus', onPress: onAdd } as const;
   return (
     <View style={styles.stack}>
-      {roomy && !wide ? (
+      {tall && !wide ? (
         <EmptyState mascot={mascot} title={title} action={action} />
       ) : (
         <View style={styles.plain}>

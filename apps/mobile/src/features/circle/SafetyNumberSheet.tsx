@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Sheet, Text } from '@/design';
+import { Button, Card, Sheet, Text, useFontScale } from '@/design';
 import { useEngine } from '@/engine';
 import { t } from '@/locale';
 import type { PersonSheetProps } from './confirmations';
 
 const FOUR_GROUPS = /(\d+ \d+ \d+ \d+) /g;
+const TWO_GROUPS = /(\d+ \d+) /g;
 
 export function SafetyNumberSheet({ person, onClose }: PersonSheetProps): ReactElement {
   const number = useEngine().circle.safetyNumber(person.userId);
+  const line = useFontScale() > 1 ? TWO_GROUPS : FOUR_GROUPS;
   return (
     <Sheet visible title={t('Safety number')} onClose={onClose}>
       <Card>
@@ -20,7 +22,7 @@ export function SafetyNumberSheet({ person, onClose }: PersonSheetProps): ReactE
           testID="safety-number"
           style={{ writingDirection: 'ltr' }}
         >
-          {number.replace(FOUR_GROUPS, '$1\n').replaceAll(' ', '\u2002')}
+          {number.replace(line, '$1\n').replaceAll(' ', '\u2002')}
         </Text>
       </Card>
       <Text>
