@@ -22,7 +22,7 @@ import type { EngineOptions, Ports } from './ports.ts';
 import { Announcer } from './state/announcer.ts';
 import { State, type Workers } from './state/state.ts';
 import { Http } from './sync/http.ts';
-import { applyLivePing, applyPage, rereadUnread } from './sync/inbox.ts';
+import { applyLivePing, pageApplier, rereadUnread } from './sync/inbox.ts';
 import { type Inbox, Link } from './sync/link.ts';
 import { ServerTime } from './sync/server-time.ts';
 import { Tasks } from './tasks.ts';
@@ -46,7 +46,7 @@ async function openCore(ports: Ports, options: EngineOptions, onPush: Inbox['pus
   const parts = { ports, options, tasks, time, cache, http, session };
   await rereadUnread(parts);
   const link = new Link(parts, {
-    page: (page, deviceId, asked) => applyPage(parts, page, deviceId, asked),
+    page: pageApplier(parts),
     ping: (ping) => applyLivePing(parts, ping),
     push: onPush,
   });

@@ -116,6 +116,19 @@ export function shared<T>(work: () => Promise<T>): () => Promise<T> {
   };
 }
 
+/** Callers who arrive while `work` is under way share one further run, which starts after all of them arrived. */
+export function coalesced(work: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> | null = null;
+  const start = (): Promise<void> => {
+    running = work().finally(() => {
+      running = null;
+    });
+    return running;
+  };
+  const startOrJoin = (): Promise<void> => running ?? start();
+  return () => (running ? running.then(startOrJoin, startOrJoin) : start());
+}
+
 export class Listeners<T = void> {
   readonly #listeners = new Set<(value: T) => void>();
 

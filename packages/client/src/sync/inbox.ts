@@ -1,6 +1,7 @@
-import { type Cursor, SECOND, type SosPing, type SyncPage } from '@nudge/protocol';
+import { type Cursor, limits, SECOND, type SosPing, type SyncPage } from '@nudge/protocol';
 import type { Core } from '../core.ts';
 import { applyEvents, applyPing } from './apply-events.ts';
+import type { Inbox } from './link.ts';
 
 type Parts = Pick<Core, 'cache' | 'session' | 'time'>;
 
@@ -9,13 +10,14 @@ const OFFSET_TOLERANCE = 2 * SECOND;
 const isBehind = (page: Cursor, held: Cursor | null): boolean => held?.epoch === page.epoch && page.seq < held.seq;
 
 /** Socket, poll and push all end here, at one cursor, so nothing is missed and nothing is applied twice. */
-export function applyPage(
+function applyPage(
   { cache, session, time }: Parts,
-  page: SyncPage,
+  takePage: () => SyncPage,
   deviceId: string,
   asked: Cursor | null,
 ): Promise<boolean> {
   return cache.writeOrHold(async (change) => {
+    const page = takePage();
     const { docs } = change;
     if (docs.session?.deviceId !== deviceId || session.identity?.deviceId !== deviceId) return true;
     const held = docs.cursor;
@@ -34,6 +36,29 @@ export function applyPage(
     if (Math.abs(docs.clockOffset - time.offset) > OFFSET_TOLERANCE) docs.clockOffset = time.offset;
     return true;
   });
+}
+
+function canJoin(first: SyncPage, next: SyncPage): boolean {
+  const followsOn = first.after !== null && first.cursor.epoch === next.cursor.epoch && next.after === first.cursor.seq;
+  return followsOn && !first.pings && first.events.length + next.events.length <= limits.eventsPerPage;
+}
+
+/** Pages that come faster than the store commits share a transaction, so that no ring waits behind a backlog. */
+export function pageApplier(parts: Parts): Inbox['page'] {
+  let waiting: { page: SyncPage; deviceId: string; applied: Promise<boolean> } | null = null;
+  return (page, deviceId, asked) => {
+    if (waiting?.deviceId === deviceId && canJoin(waiting.page, page)) {
+      waiting.page = { ...page, after: waiting.page.after, events: [...waiting.page.events, ...page.events] };
+      return waiting.applied;
+    }
+    const take = (): SyncPage => {
+      if (waiting === batch) waiting = null;
+      return batch.page;
+    };
+    const batch = { page, deviceId, applied: applyPage(parts, take, deviceId, asked) };
+    waiting = batch;
+    return batch.applied;
+  };
 }
 
 export function applyLivePing({ cache, session }: Parts, ping: SosPing): Promise<void> {

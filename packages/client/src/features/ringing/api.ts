@@ -1,11 +1,15 @@
 import type { RingingApi } from '../../api.ts';
 import type { Core } from '../../core.ts';
 import { enqueueCall } from '../../outbox/calls.ts';
+import { coalesced } from '../../tasks.ts';
 import { recordReceipts } from '../nudges/changes.ts';
 import { startRing, stopRing } from './rings.ts';
 
 export function ringingApi({ cache, link, session, tasks, time }: Core): RingingApi {
   const heardTests = new Set<string>();
+  const pull = (): Promise<void> => link.pull().catch((error: unknown) => tasks.report(error));
+  // A burst of pushes would otherwise fetch the same backlog once each. What rings never waits for another fetch.
+  const pullQuietly = coalesced(pull);
   return {
     acknowledge: ({ id, round }) =>
       cache.writeOrHold(async (change) => {
@@ -17,7 +21,7 @@ export function ringingApi({ cache, link, session, tasks, time }: Core): Ringing
       }),
     async handlePush({ subject, alert, id, round, to, deadline }) {
       if (to !== session.identity?.userId) return;
-      if (subject !== 'test') return link.pull().catch((error: unknown) => tasks.report(error));
+      if (subject !== 'test') return alert === 'normal' ? pullQuietly() : pull();
       if (alert === 'stop' || heardTests.has(id) || deadline <= time.now()) return;
       heardTests.add(id);
       await cache.write((change) =>
