@@ -2,10 +2,11 @@ import type { Readable } from 'node:stream';
 import { PagerError } from '@nudge/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../../context.ts';
+import { perContext } from '../../feature.ts';
 import { assertLive } from '../../infra/auth/standing.ts';
 import { MEDIA_DELETIONS } from './jobs.ts';
 import { MEDIA_ROUTE, readLink } from './links.ts';
-import { findDownload, readMedia } from './store.ts';
+import { findDownload, type MediaRow, readMedia } from './store.ts';
 
 const wrongSize = (): PagerError =>
   new PagerError('invalid_input', { message: 'The upload does not have the size that was declared.' });
@@ -30,8 +31,22 @@ async function* exactly(bytes: number, body: Readable): AsyncGenerator<Uint8Arra
   yield last;
 }
 
+const uploadsUnderWay = perContext(() => new Map<string, Readable>());
+
+/** A new try ends the one before it, so that one link cannot fill the disk with unfinished copies. */
+async function storeNewest(context: Context, media: MediaRow, body: Readable): Promise<void> {
+  const uploads = uploadsUnderWay(context);
+  uploads.get(media.mediaId)?.destroy();
+  uploads.set(media.mediaId, body);
+  try {
+    await context.mediaStore.write(media, exactly(media.bytes, body), media.bytes);
+  } finally {
+    if (uploads.get(media.mediaId) === body) uploads.delete(media.mediaId);
+  }
+}
+
 async function receive(context: Context, request: FastifyRequest): Promise<void> {
-  const { db, clock, mediaStore } = context;
+  const { db, clock } = context;
   const link = readLink(context, 'PUT', request);
   await assertLive(db, link);
   const media = await readMedia(db, link.mediaId);
@@ -41,7 +56,7 @@ async function receive(context: Context, request: FastifyRequest): Promise<void>
   // A repeat after a lost reply succeeds, and changes nothing.
   if (media.isUploaded) return;
 
-  await mediaStore.write(media, exactly(media.bytes, request.raw), media.bytes);
+  await storeNewest(context, media, request.raw);
   const stored = await db.query(
     'update media set uploaded_at = coalesce(uploaded_at, $3) where id = $1 and owner_id = $2 returning 1',
     [media.mediaId, media.ownerId, new Date(clock.now())],

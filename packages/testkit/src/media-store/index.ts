@@ -1,0 +1,2 @@
+export { mediaStoreContract } from './contract.ts';
+export { type SeaweedFs, startSeaweedFs } from './seaweedfs.ts';
