@@ -32,6 +32,7 @@ test('an urgent nudge is watched, acknowledged, and ends the wait of its sender'
     createdAt: expect.stringMatching(/^\d{4}-.*Z$/),
   });
   expect(await ben.json('waiting')).toEqual([]);
+  await bensWatch.heard({ type: 'nudge.status', id, state: 'acknowledged' });
   expect(await bensWatch.stop()).toMatchObject({ code: 0, stderr: '' });
   expect(bensWatch.values.map(({ type }) => type)).toEqual(['ready', 'nudge.received', 'nudge.status']);
   expect((await host.server.stop('SIGTERM')).code).toBe(0);
