@@ -36,9 +36,10 @@ export function useReportSeen(contactId: string, { looking, covered, following, 
   }
 
   const open = useEffectEvent(() => attend(true));
+  const shown = looking && nudges !== undefined;
   useEffect(() => {
-    if (looking) open();
-  }, [looking]);
+    if (shown) open();
+  }, [shown]);
 
   useEffect(() => {
     if (!looking || covered || !following || engine.now() - attendedAt.current > ATTENDED_FOR) return;

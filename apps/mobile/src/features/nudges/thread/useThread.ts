@@ -5,6 +5,9 @@ import { keepUnchanged, PAGE, readWindows, type ThreadWindow } from './window';
 
 type Read = 'newest' | 'refresh' | 'older' | 'newer';
 
+/** Enough to fill a phone's screen, so that opening draws no more. The list asks for the rest. */
+const FIRST_SCREEN = 10;
+
 export interface Thread {
   /** Undefined until the first read. */
   window: ThreadWindow | undefined;
@@ -30,7 +33,8 @@ export function useThread(contactId: string): Thread {
     let reading = Promise.resolve();
 
     function perform(what: Read): Promise<ThreadWindow> {
-      if (!current || what === 'newest') return reader.newest();
+      if (!current) return reader.newest(FIRST_SCREEN);
+      if (what === 'newest') return reader.newest();
       if (what !== 'refresh') return reader[what](current);
       if (!isAtEnd || current.hasNewer) return reader.reread(current);
       return reader.newest(Math.max(PAGE, current.nudges.length));
