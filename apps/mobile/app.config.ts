@@ -75,7 +75,7 @@ const config: ExpoConfig = {
     ['expo-router', { root: './src/app' }],
     'expo-font',
     ['expo-localization', { supportsRTL: true }],
-    ['expo-build-properties', { android: { minSdkVersion: 28, usesCleartextTraffic: development } }],
+    ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: development } }],
     ['expo-dev-client', { addGeneratedScheme: development }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: colors.canvas }],
     [
