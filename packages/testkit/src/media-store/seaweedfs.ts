@@ -88,6 +88,8 @@ export async function startSeaweedFs(): Promise<SeaweedFs> {
     await close();
     throw new Error(`SeaweedFS did not start:\n${output}`);
   }
+  // A new SeaweedFS stalls on its second write for longer than a test's device would wait.
+  await checkMediaStore(readConfig(env));
 
   return {
     env,

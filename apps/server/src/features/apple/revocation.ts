@@ -14,8 +14,12 @@ const RETRY_AFTER = 15 * MINUTE;
 const GIVE_UP_AFTER = 7 * DAY;
 const ENDINGS = ['consent-revoked', 'account-delete', 'account-deleted'];
 
-const notice = z.object({ iat: z.number(), events: z.string() });
 const appleEvent = z.object({ type: z.string(), sub: z.string() });
+/** Apple sends the event as JSON text, and its examples show an object. */
+const notice = z.object({
+  iat: z.number(),
+  events: z.union([appleEvent, z.string().transform((json) => parseReply(appleEvent, json))]),
+});
 
 export async function queueRevocations(tx: Transaction, userId: string): Promise<void> {
   await tx.query(
@@ -83,8 +87,7 @@ async function withdraw(context: Context, sub: string, noticedAt: number): Promi
 export function appleRoutes(app: FastifyInstance, context: Context): void {
   app.post('/v1/apple/notices', async (request) => {
     const { payload } = parseInput(z.object({ payload: z.string().max(8192) }), request.body);
-    const { iat, events } = await appleService(context).verify(payload, notice);
-    const event = parseReply(appleEvent, events);
+    const { iat, events: event } = await appleService(context).verify(payload, notice);
     if (event && ENDINGS.includes(event.type)) await withdraw(context, event.sub, (iat + 1) * SECOND);
     return {};
   });
