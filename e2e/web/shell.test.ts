@@ -15,9 +15,7 @@ test('after a reload with no click, a ring raises a notification and sounds at t
   ]);
   await stage.connect(sam, maya);
 
-  await maya.page.close();
-  maya.page = await maya.context.newPage();
-  await maya.page.goto('/');
+  await maya.page.reload();
   const words = () => evaluateUntouched(maya.page, 'document.body.innerText');
   await expect.poll(words).toContain('Tap to turn on ringing');
 
@@ -38,9 +36,7 @@ test('a hidden tab that can neither sound nor notify reports no delivery until i
   const stage = await openStage();
   const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
   await stage.connect(sam, maya);
-  await maya.page.close();
-  maya.page = await maya.context.newPage();
-  await maya.page.goto('/');
+  await maya.page.reload();
   await expect.poll(() => evaluateUntouched(maya.page, 'document.body.innerText')).toContain('Tap to turn on ringing');
   await maya.setHidden(true);
 
@@ -174,6 +170,53 @@ test('a suspended account is told so, and gets its circle back when that is lift
   expect(await axeViolations(maya.page)).toEqual([]);
 
   await setSuspended(stage.server.context, maya.pagerId, false);
-  await maya.button('Check again').click();
+  await maya.page.evaluate(() => dispatchEvent(new Event('online')));
   await maya.testId('home').waitFor();
+});
+
+test('a first load that was cut short while it made its storage does no harm', async () => {
+  const stage = await openStage();
+  const maya = await stage.visit({ path: '/icons/favicon.png' });
+  await maya.page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('.pager', { create: true });
+    await (await pool.getDirectoryHandle('.opaque', { create: true })).getFileHandle('first', { create: true });
+  });
+  await maya.page.goto('/');
+  await maya.field('Email address').waitFor();
+});
+
+test('a screen that crashes says so, and an urgent nudge still rings above it', async () => {
+  const stage = await openStage();
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
+  await stage.connect(sam, maya);
+  await maya.page.evaluate(() => {
+    const create = document.createElement.bind(document);
+    document.createElement = (tag) => {
+      if (tag === 'textarea') throw new Error('Broken on purpose');
+      return create(tag);
+    };
+  });
+  await maya.openThread('Sam');
+  await maya.text('This screen stopped working').waitFor();
+
+  const id = await sam.nudge(maya, 'Still there?', { urgent: true });
+  await expect.poll(() => heard(maya.page)).toMatchObject({ audible: true, looping: true });
+  await maya.button('Acknowledge').click();
+  await expect.poll(() => sam.engine.nudges.get(id)).toMatchObject({ state: 'acknowledged' });
+  await maya.button('Done').click();
+  await maya.button('Go to your circle').click();
+  await maya.face('Sam').waitFor();
+  expect(stage.problems.splice(0).filter((problem) => !problem.includes('Broken on purpose'))).toEqual([]);
+});
+
+test('a forgotten SOS asks "Are you safe?" after half an hour', async () => {
+  const stage = await openStage();
+  const maya = await stage.signUp('Maya', { permissions: ['notifications'] });
+  await maya.page.clock.install();
+  await maya.page.goto('/sos');
+  await maya.button(/SOS/).first().click({ delay: 3500 });
+  await maya.button(/safe/).waitFor();
+
+  await maya.page.clock.fastForward('30:05');
+  await expect.poll(() => notifications(maya.page)).toMatchObject([{ title: 'Are you safe?' }]);
 });

@@ -7,6 +7,7 @@ import { expose } from 'comlink';
 // the file exclusively allows a write-ahead log: one flush for each commit.
 
 const STATEMENTS_KEPT = 200;
+const POOL_FILES = 4;
 const HANDOVER_TRIES = 200;
 const HANDOVER_PAUSE_MS = 50;
 
@@ -22,7 +23,7 @@ async function openPool(triesLeft: number): Promise<SAHPoolUtil> {
   // Without `preserveOnInitFailure`, a failed try deletes the database.
   const options = {
     name: 'pager',
-    initialCapacity: 4,
+    initialCapacity: POOL_FILES,
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
     verbosity: 0,
@@ -38,7 +39,10 @@ async function openPool(triesLeft: number): Promise<SAHPoolUtil> {
 }
 
 async function open(): Promise<void> {
-  database = new (await openPool(HANDOVER_TRIES)).OpfsSAHPoolDb('/pager.sqlite');
+  const pool = await openPool(HANDOVER_TRIES);
+  // A first load that was cut short leaves a pool with too few files, which SQLite does not top up.
+  await pool.reserveMinimumCapacity(POOL_FILES);
+  database = new pool.OpfsSAHPoolDb('/pager.sqlite');
   database.exec(`
     PRAGMA locking_mode = EXCLUSIVE;
     PRAGMA journal_mode = WAL;

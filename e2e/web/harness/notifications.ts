@@ -9,11 +9,12 @@ export interface ShownNotification {
   requireInteraction: boolean;
 }
 
-/** The system notifications that the page's origin is showing. */
+/** The system notifications that the page's origin is showing. It takes its turn as the app does, or it would lose some. */
 export async function notifications(page: Page): Promise<ShownNotification[]> {
   const json = await evaluateUntouched<string>(
     page,
-    `navigator.serviceWorker.ready.then((registration) => registration.getNotifications()).then((shown) =>
+    `navigator.serviceWorker.ready.then((registration) =>
+      navigator.locks.request('notifications', () => registration.getNotifications())).then((shown) =>
       JSON.stringify(shown.map(({ title, body, actions, requireInteraction }) =>
         ({ title, body, requireInteraction, actions: actions.map((action) => action.title) }))))`,
   );

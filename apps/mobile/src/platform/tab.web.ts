@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
+import { PAGER_LOCK } from './browser/messages';
 import type { Obstacle } from './tab';
 
 // One tab at a time can hold the database. A lock decides which.
 
-const LOCK = 'pager';
 const listeners = new Set<() => void>();
 let obstacle: Obstacle | null = window.isSecureContext ? null : 'insecure_origin';
 let steal: (() => void) | undefined;
@@ -32,7 +32,7 @@ export function claimTab(letGo: () => void): Promise<void> {
     function request(options: LockOptions): void {
       let held = false;
       navigator.locks
-        .request(LOCK, options, (lock) => {
+        .request(PAGER_LOCK, options, (lock) => {
           if (!lock) return waitForTurn();
           held = true;
           steal = undefined;

@@ -1,4 +1,4 @@
-import type { TabRequest } from '@/platform/browser/messages';
+import { PAGER_LOCK, type TabRequest } from '@/platform/browser/messages';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -11,7 +11,7 @@ export async function pagerTab(): Promise<WindowClient | undefined> {
     navigator.locks.query(),
     self.clients.matchAll({ type: 'window', includeUncontrolled: true }),
   ]);
-  return tabs.find((tab) => held.some((lock) => lock.clientId === tab.id));
+  return tabs.find((tab) => held.some((lock) => lock.name === PAGER_LOCK && lock.clientId === tab.id));
 }
 
 /** Whether an open tab has dealt with it. */

@@ -1,19 +1,16 @@
-import type { EngineState } from '@nudge/client';
 import { useEffect } from 'react';
-import { useEngineState } from '@/engine';
+import { useContact, useEngineState } from '@/engine';
 import { isolate, t } from '@/locale';
 import { ringText } from '@/platform/notice-text';
 
-function screenName(path: string, { contacts }: EngineState): string | undefined {
-  const [, screen = '', id] = path.split('/');
-  const contact = contacts.find(({ userId }) => userId === id);
+function screenName(screen: string, contactName: string | undefined): string | undefined {
   const names: Record<string, string | undefined> = {
     welcome: t('Sign in'),
     server: t('Server'),
     'pager-check': t('Pager check'),
     add: t('Add contact'),
     requests: t('Requests'),
-    thread: contact && isolate(contact.displayName),
+    thread: contactName && isolate(contactName),
     waiting: t('Waiting list'),
     sos: t('SOS'),
     'check-in': t('Check-in'),
@@ -25,10 +22,11 @@ function screenName(path: string, { contacts }: EngineState): string | undefined
 /** A tab in the background shows nothing but its title, so that also tells of a ring and of missed nudges. */
 export function usePageTitle(path: string): void {
   const ring = useEngineState((state) => state.rings[0]);
-  const name = useEngineState((state) => screenName(path, state));
+  const [, screen = '', id] = path.split('/');
+  const contactName = useContact(id)?.displayName;
   const missed = useEngineState((state) => state.contacts.reduce((sum, contact) => sum + contact.missedCount, 0));
   useEffect(() => {
-    const title = [name, t('Urgent Nudge')].filter(Boolean).join(' · ');
+    const title = [screenName(screen, contactName), t('Urgent Nudge')].filter(Boolean).join(' · ');
     document.title = ring ? ringText(ring).title : `${missed > 0 ? `(${missed}) ` : ''}${title}`;
-  }, [ring, name, missed]);
+  }, [ring, screen, contactName, missed]);
 }

@@ -26,6 +26,20 @@ export interface Alert extends NoticeText {
 export const ACKNOWLEDGE_ACTION = 'acknowledge';
 export const RING_VIBRATION = [400, 200, 400, 400];
 
+const TURN_WITHIN_MS = 2000;
+
+/**
+ * Chromium loses track of a notification that is being shown while another caller lists them, and then nothing can
+ * close it. So all callers take turns, though none waits long for a tab that froze during its turn.
+ */
+async function inTurn(work: () => Promise<void>): Promise<void> {
+  const signal = AbortSignal.timeout(TURN_WITHIN_MS);
+  await navigator.locks.request('notifications', { signal }, work).catch((error: unknown) => {
+    if (error !== signal.reason) throw error;
+    return work();
+  });
+}
+
 export function mayNotify(): boolean {
   return 'Notification' in globalThis && Notification.permission === 'granted';
 }
@@ -46,16 +60,18 @@ export function showAlert(registration: ServiceWorkerRegistration, alert: Alert)
     actions: acknowledgeable ? [{ action: ACKNOWLEDGE_ACTION, title: t('Acknowledge') }] : [],
     data: { href, about, ringing } satisfies NotificationData,
   };
-  return registration.showNotification(title, options);
+  return inTurn(() => registration.showNotification(title, options));
 }
 
-export async function closeAlerts(
+export function closeAlerts(
   registration: ServiceWorkerRegistration,
   matches: (data: NotificationData) => boolean,
 ): Promise<void> {
-  for (const notification of await registration.getNotifications()) {
-    if (matches(notification.data)) notification.close();
-  }
+  return inTurn(async () => {
+    for (const notification of await registration.getNotifications()) {
+      if (matches(notification.data)) notification.close();
+    }
+  });
 }
 
 export function isUpTo(id: string, round: number): (data: NotificationData) => boolean {
