@@ -170,7 +170,8 @@ test('a suspended account is told so, and gets its circle back when that is lift
   expect(await axeViolations(maya.page)).toEqual([]);
 
   await setSuspended(stage.server.context, maya.pagerId, false);
-  await maya.page.evaluate(() => dispatchEvent(new Event('online')));
+  // The app may have found out by itself already.
+  await maya.page.evaluate(() => document.querySelector('[aria-label="Check again"]')?.click());
   await maya.testId('home').waitFor();
 });
 
