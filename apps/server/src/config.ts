@@ -5,6 +5,7 @@ import { typedEmail } from '@nudge/protocol';
 import { appleSettings } from './features/apple/settings.ts';
 import { crashSettings } from './features/crashes/settings.ts';
 import { mediaSettings } from './infra/media-store/settings.ts';
+import { metricsSettings } from './infra/metrics/settings.ts';
 import { pushSettings } from './infra/push/settings.ts';
 import {
   address,
@@ -95,6 +96,7 @@ export const settings = {
   ...pushSettings,
   ...appleSettings,
   ...crashSettings,
+  ...metricsSettings,
 } as const satisfies Record<string, Setting<unknown>>;
 
 export type Config = Values<typeof settings>;

@@ -12,6 +12,8 @@ import { createLog, type Log, type LogStream } from './infra/log.ts';
 import { createMailer, type Mailer } from './infra/mail/mailer.ts';
 import { openMediaStore } from './infra/media-store/index.ts';
 import type { MediaStore } from './infra/media-store/store.ts';
+import { Metrics } from './infra/metrics/metrics.ts';
+import { Load } from './infra/overload.ts';
 import { PendingWork } from './infra/pending-work.ts';
 import type { PushGateway } from './infra/push/gateway.ts';
 import { createPushGateway } from './infra/push/services.ts';
@@ -38,6 +40,9 @@ export interface Context {
   scheduler: Scheduler;
   /** Calls and reads that are under way. A shutdown waits for them. */
   pending: PendingWork;
+  load: Load;
+  /** Null unless the host asked for them. */
+  metrics: Metrics | null;
   tokens: Tokens;
   rateLimits: RateLimits;
   /** A keyed hash, the same on every node. */
@@ -96,6 +101,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
   const pushGateway = overrides.pushGateway ?? createPushGateway({ config, clock, log, hub, tellHost }, webPush);
   onClose(() => pushGateway.close());
 
+  const metrics = config.metricsPort === null ? null : new Metrics();
   const context: Context = {
     config,
     features,
@@ -106,8 +112,10 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout }),
     pushDb: openPool({ connections: 2 }),
     hub,
-    scheduler: createScheduler(clock, log),
+    scheduler: createScheduler(clock, log, (job) => metrics?.jobFailed(job)),
     pending: new PendingWork(),
+    load: new Load(),
+    metrics,
     tokens: await createTokens(await sharedSecret(db, 'tokens'), clock),
     rateLimits: createRateLimits({ db, clock, config, hash }),
     hash,

@@ -155,7 +155,7 @@ describe('bad input', () => {
   });
 
   test('a frame that is too large ends the socket', async () => {
-    const socket = await RawSocket.open(server.url);
+    const socket = await (await server.signUp('Sam')).openSocket();
     socket.ws.send('x'.repeat(limits.requestBytes + 1));
     expect(await socket.closed).toBe(1009);
   });

@@ -7,6 +7,7 @@ import { type Context, createContext, type OnClose, type Overrides } from './con
 import { features } from './features/index.ts';
 import { createDispatch } from './infra/dispatch.ts';
 import { createHttpApp } from './infra/http/app.ts';
+import { createMetricsApp } from './infra/metrics/app.ts';
 import { startPrivatePostgres } from './infra/private-postgres/index.ts';
 import { serveSockets } from './infra/realtime/socket-server.ts';
 import type { Environment } from './infra/settings.ts';
@@ -25,6 +26,8 @@ export interface ServerOptions {
 export interface RunningServer {
   /** Where it listens. */
   url: string;
+  /** Where its metrics are, if the host asked for them. */
+  metricsUrl: string | null;
   context: Context;
   /** Resolves when no call is under way, no job is due and every page has been written to its socket. */
   drain(): Promise<void>;
@@ -42,7 +45,7 @@ const LISTEN_FAULTS: Record<string, string> = {
   EAI_AGAIN: 'this machine has no such address',
 };
 
-async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
+async function listen(app: FastifyInstance, { host, port }: Pick<Config, 'host' | 'port'>): Promise<string> {
   // With a name, Fastify would open a second server that takes no sockets.
   const address = host === 'localhost' ? '127.0.0.1' : host;
   await app.listen({ host: address, port, backlog: 8192 }).catch((error: NodeJS.ErrnoException) => {
@@ -68,6 +71,14 @@ async function openPrivateDatabase(config: Config, { onProgress }: ServerOptions
   return postgres.url;
 }
 
+async function serveMetrics(context: Context, onClose: OnClose): Promise<string | null> {
+  const { metrics, config } = context;
+  if (!metrics) return null;
+  const app = createMetricsApp(context, metrics);
+  onClose(async () => app.close());
+  return `${await listen(app, { host: config.metricsHost, port: config.metricsPort ?? 0 })}/metrics`;
+}
+
 async function start(options: ServerOptions, onClose: OnClose): Promise<Omit<RunningServer, 'close'>> {
   const config = readConfig(options.env);
   const databaseUrl = config.databaseUrl ?? (await openPrivateDatabase(config, options, onClose));
@@ -76,6 +87,7 @@ async function start(options: ServerOptions, onClose: OnClose): Promise<Omit<Run
   await context.hub.start();
   onClose(() => context.scheduler.close());
 
+  const metricsUrl = await serveMetrics(context, onClose);
   const dispatch = createDispatch(context);
   const app = await createHttpApp(context, dispatch, options.webDir);
   const sockets = serveSockets(app.server, context, dispatch);
@@ -98,7 +110,7 @@ async function start(options: ServerOptions, onClose: OnClose): Promise<Omit<Run
     await context.scheduler.drain();
     await finishPending(context);
   }
-  return { url, context, drain };
+  return { url, metricsUrl, context, drain };
 }
 
 /** Starts one node, and the private Postgres too unless DATABASE_URL names another. */

@@ -8,6 +8,8 @@ export interface BatchRules<Item, Result> {
   keysOf?(item: Item): string[];
   /** An item never overtakes an earlier one of its lane. */
   laneOf?(item: Item): string;
+  /** Goes before other lanes' items when not all fit in one batch, and takes the earlier ones of its lane along. */
+  isUrgent?(item: Item): boolean;
   /** Whether a failure may be the doing of one item. The halves of the batch are then tried apart. */
   isItemFault?(error: unknown): boolean;
 }
@@ -23,7 +25,22 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
   let queue: Waiting<Item, Result>[] = [];
   let isRunning = false;
 
+  function putUrgentFirst(): void {
+    const urgentLanes = new Set<string | undefined>();
+    const first: Waiting<Item, Result>[] = [];
+    const rest: Waiting<Item, Result>[] = [];
+    for (const waiting of queue.reverse()) {
+      const lane = rules.laneOf?.(waiting.item);
+      if (rules.isUrgent?.(waiting.item)) urgentLanes.add(lane);
+      (urgentLanes.has(lane) ? first : rest).push(waiting);
+    }
+    queue = rest.concat(first).reverse();
+  }
+
   function takeBatch(): Waiting<Item, Result>[] {
+    if (rules.isUrgent && queue.reduce((sum, { item }) => sum + (rules.weightOf?.(item) ?? 1), 0) > rules.most) {
+      putUrgentFirst();
+    }
     const batch: Waiting<Item, Result>[] = [];
     const left: Waiting<Item, Result>[] = [];
     const takenKeys = new Set<string>();

@@ -12,22 +12,22 @@ export interface RateLimit {
 
 /** Counted in Postgres, so they hold across nodes. A subject is stored only as a keyed hash. */
 export interface RateLimits {
-  /** Counts one use, and refuses with `rate_limited` past the limit. Inside a transaction, pass it as `db`. */
-  take(limit: RateLimit, subject: string, db?: Queryable): Promise<void>;
+  /** Counts one use, or `amount`, and refuses with `rate_limited` past the limit. Inside a transaction, pass it as `db`. */
+  take(limit: RateLimit, subject: string, db?: Queryable, amount?: number): Promise<void>;
   forget(db: Queryable, subjects: string[]): Promise<void>;
 }
 
 export function createRateLimits(context: Pick<Context, 'db' | 'clock' | 'config' | 'hash'>): RateLimits {
   return {
-    async take(limit: RateLimit, subject: string, db: Queryable = context.db): Promise<void> {
+    async take(limit: RateLimit, subject: string, db: Queryable = context.db, amount = 1): Promise<void> {
       const now = context.clock.now();
       const [window] = await db.query<{ count: number; resets_at: string }>(
-        `insert into rate_limits as r values ($1, $2, 1, $4)
+        `insert into rate_limits as r values ($1, $2, $5, $4)
          on conflict (subject_hash, name) do update set
-           count = case when r.resets_at > $3 then r.count + 1 else 1 end,
+           count = case when r.resets_at > $3 then r.count + $5 else $5 end,
            resets_at = case when r.resets_at > $3 then r.resets_at else $4 end
          returning count, resets_at`,
-        [context.hash(subject), limit.name, new Date(now), new Date(now + limit.perMs)],
+        [context.hash(subject), limit.name, new Date(now), new Date(now + limit.perMs), amount],
       );
       if (window && window.count > limit.most * (limit.scales ? context.config.rateLimitFactor : 1)) {
         throw new PagerError('rate_limited', { retryAfterMs: fromTimestamp(window.resets_at) - now });

@@ -12,7 +12,7 @@ insert into log_epoch values (gen_random_uuid());
 create table rate_limits (
   subject_hash bytea,
   name text,
-  count int not null,
+  count bigint not null,
   resets_at timestamptz not null,
   primary key (subject_hash, name)
 );

@@ -24,6 +24,10 @@ async function runDue(context: Context): Promise<boolean> {
     const { missed = [], near = [] } = Object.groupBy(woken, (timer) =>
       fromTimestamp(timer.dueAt) <= tx.now ? 'missed' : 'near',
     );
+    tx.afterCommit(() => {
+      for (const { wakeAt } of woken)
+        context.metrics?.timerFired('check_in', context.clock.now() - fromTimestamp(wakeAt));
+    });
     await warn(tx, near);
     for (const timer of missed) await moveDeadline(tx, timer, timer.daily && nextDaily(timer.daily, tx.now));
     await raiseMissedCheckIns(

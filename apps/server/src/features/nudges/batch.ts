@@ -121,6 +121,9 @@ async function applyBatch(context: Context, items: Item[]): Promise<Answer[]> {
     const status = toStatus(row);
     answer.statuses.set(nudgeId, status);
     moved.set(nudgeId, status);
+    if (context.metrics && status.deliveredAt === fresh.createdAt) {
+      context.metrics.delivered(status.rings ? 'urgent' : 'normal', now - fromTimestamp(status.createdAt));
+    }
   }
 
   const eventsByUser = new Map<string, LiveEvent[]>();
@@ -160,6 +163,8 @@ export function createNudgeBatcher(context: Context): (item: Item) => Promise<An
     weightOf: (item) => item.steps?.length ?? 1,
     keysOf,
     laneOf: (item) => item.caller.deviceId,
+    isUrgent: ({ send, steps = [] }) =>
+      send ? send.urgent : steps.some(({ state }) => state === 'acknowledged' || state === 'cancelled'),
     isItemFault,
   });
 }

@@ -1,9 +1,11 @@
 import { isFurther, type NudgeStatus, PagerError, type ReceiptState } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import { type Handler, perContext } from '../../feature.ts';
+import { Allowance } from './allowance.ts';
 import { type Answer, createNudgeBatcher, type Item } from './batch.ts';
 
 const batcherOf = perContext(createNudgeBatcher);
+const allowanceOf = perContext((context) => new Allowance(context));
 
 async function submit(context: Context, item: Item): Promise<Answer> {
   const answer = await batcherOf(context)(item);
@@ -18,7 +20,10 @@ function statusOf({ statuses }: Answer, nudgeId: string): { status: NudgeStatus 
 }
 
 export const sendNudge: Handler<'send_nudge'> = async ({ context, caller, input }) => {
+  const allowance = allowanceOf(context);
+  if (!input.urgent && allowance.isSpent(caller.userId)) await allowance.refuseIfNew(caller.userId, input.id);
   const answer = await submit(context, { caller, send: input });
+  if (!answer.sealedFor) allowance.spend(caller.userId, input);
   return { ...statusOf(answer, input.id), sealedFor: answer.sealedFor };
 };
 

@@ -1,4 +1,4 @@
-import { DAY, fromOptionalTimestamp, HOUR } from '@nudge/protocol';
+import { DAY, fromOptionalTimestamp, fromTimestamp, HOUR } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { transact } from '../../infra/db/transaction.ts';
@@ -25,10 +25,13 @@ async function runDue(context: Context): Promise<boolean> {
   const senderIds = due.map((sos) => sos.sender_id);
   const lock = (db: Queryable): Promise<string[]> => withContacts(db, senderIds);
   await transact(context, { lock, sos: true }, async (tx) => {
-    const stillDue = await tx.query<{ id: string }>(
-      'select id from sos_events where id = any($1) and next_alert_at <= $2',
+    const stillDue = await tx.query<{ id: string; due_at: string }>(
+      'select id, next_alert_at as due_at from sos_events where id = any($1) and next_alert_at <= $2',
       [due.map((sos) => sos.id), new Date(tx.now)],
     );
+    tx.afterCommit(() => {
+      for (const sos of stillDue) context.metrics?.timerFired('sos', context.clock.now() - fromTimestamp(sos.due_at));
+    });
     await escalate(
       tx,
       stillDue.map((sos) => sos.id),

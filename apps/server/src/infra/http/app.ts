@@ -32,13 +32,22 @@ function clientOf({ ip }: FastifyRequest): string {
 }
 
 function serveCalls(app: FastifyInstance, context: Context, dispatch: Dispatch): void {
+  // A body that is sent in chunks states no length.
+  const bodyBytes = new WeakMap<FastifyRequest, number>();
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    bodyBytes.set(request, body.length);
+    parseJson(request, body, done);
+  });
+
   for (const name of Object.keys(calls) as CallName[]) {
     const isOpen = calls[name].auth === 'none';
     app.post(callPath(name), async (request, reply) => {
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const caller = token && !isOpen ? await context.tokens.verify(token) : null;
       reply.header('cache-control', 'no-store');
-      return dispatch({ name, input: request.body ?? {}, caller, client: isOpen ? clientOf(request) : '' });
+      const bytes = bodyBytes.get(request) ?? 0;
+      return dispatch({ name, input: request.body ?? {}, bytes, caller, client: isOpen ? clientOf(request) : '' });
     });
   }
 }

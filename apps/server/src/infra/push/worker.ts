@@ -52,6 +52,7 @@ export function createPushWorker(context: Context, onGone: OnGone): Job {
     const sentAt = clock.now();
     if (!address || !isWorthSending({ ...claim, address }, sentAt)) return null;
     const outcome = await send(claim, address, patience);
+    context.metrics?.pushed(address.service, typeof outcome === 'string' ? outcome : 'failed');
     if (outcome === 'gone') await onGone(claim, address);
     // A send that the shutdown cut short is the next node's, at once.
     if (isClosing && patience.signal.aborted) return { dueAt: sentAt, failures, wasAccepted };

@@ -8,6 +8,7 @@ import { PendingWork } from '../pending-work.ts';
 import { createJoining } from './joining.ts';
 import { Outlet } from './outlet.ts';
 import { SocketSession } from './socket-session.ts';
+import { Strangers } from './strangers.ts';
 
 export interface SocketServer {
   /** Takes no more sockets or frames. */
@@ -33,12 +34,15 @@ export function serveSockets(http: Server, context: Context, dispatch: Dispatch)
     clientTracking: false,
   });
   const sessions = new Set<SocketSession>();
+  const strangers = new Strangers();
   let isReading = true;
+  context.metrics?.gauge('sockets', 'Open sockets.', () => sessions.size);
 
   http.on('upgrade', (request, stream, head) => {
     server.handleUpgrade(request, stream, head, (socket) => {
       const session = new SocketSession(services, new Outlet(socket, stream));
       sessions.add(session);
+      strangers.watch(socket, stream);
       socket.on('message', (data) => isReading && session.receive(data.toString()));
       socket.on('pong', () => session.noteLife());
       // The library closes the socket itself, with the code that says why.

@@ -19,6 +19,7 @@ export interface SocketServices {
 }
 
 type Frame<Op extends ClientFrame['op']> = Extract<ClientFrame, { op: Op }>;
+type Received = [frame: ClientFrame, bytes: number];
 
 /** Past this many unanswered calls the socket is not read, so a fast sender waits rather than fills memory. */
 const MOST_UNANSWERED = 256;
@@ -41,7 +42,7 @@ export class SocketSession {
   readonly #services: SocketServices;
   #subscriber: Subscriber | null = null;
   /** What arrived while the join's token was being checked. */
-  #early: ClientFrame[] | null = null;
+  #early: Received[] | null = null;
   #unanswered = 0;
 
   constructor(services: SocketServices, outlet: Outlet) {
@@ -61,7 +62,7 @@ export class SocketSession {
     if (!this.outlet.isOpen) return;
     this.noteLife();
     try {
-      this.#handle(parseFrame(text));
+      this.#handle(parseFrame(text), text.length);
     } catch (error) {
       this.#refuse(error);
     }
@@ -71,21 +72,21 @@ export class SocketSession {
     if (this.#subscriber) this.#services.context.hub.unsubscribe(this.#subscriber);
   }
 
-  #handle(frame: ClientFrame): void {
+  #handle(frame: ClientFrame, bytes: number): void {
     const { context } = this.#services;
     const subscriber = this.#subscriber;
-    if (this.#early) this.#early.push(frame);
+    if (this.#early) this.#early.push([frame, bytes]);
     else if (!subscriber) {
       if (frame.op !== 'join') throw new PagerError('unauthorized');
       context.pending.track(this.#join(frame)).catch((error) => this.#refuse(error));
-    } else if (frame.op === 'call') void this.#call(subscriber, frame);
+    } else if (frame.op === 'call') void this.#call(subscriber, frame, bytes);
     else if (frame.op === 'ping') subscriber.send({ op: 'pong', now: toTimestamp(context.clock.now()) });
     else throw new PagerError('invalid_input', { message: 'This socket has already joined.' });
   }
 
   async #join({ token, cursor }: Frame<'join'>): Promise<void> {
     const { context, join } = this.#services;
-    const early: ClientFrame[] = [];
+    const early: Received[] = [];
     this.#early = early;
     this.outlet.socket.pause();
     const caller = await context.tokens.verify(token).finally(() => this.outlet.socket.resume());
@@ -95,11 +96,11 @@ export class SocketSession {
     this.#early = null;
     this.noteLife();
     const joined = join(this.#subscriber);
-    for (const frame of early) this.#handle(frame);
+    for (const received of early) this.#handle(...received);
     await joined;
   }
 
-  async #call(subscriber: Subscriber, { ref, name, input }: Frame<'call'>): Promise<void> {
+  async #call(subscriber: Subscriber, { ref, name, input }: Frame<'call'>, bytes: number): Promise<void> {
     const { context, dispatch } = this.#services;
     if (++this.#unanswered === MOST_UNANSWERED) this.outlet.socket.pause();
     let reply: ServerFrame;
@@ -107,7 +108,8 @@ export class SocketSession {
       if (isCallName(name) && calls[name].auth === 'none') {
         throw new PagerError('invalid_input', { message: 'That call is made over HTTP.' });
       }
-      reply = { op: 'reply', ref, output: await dispatch({ name, input, caller: subscriber.caller, client: '' }) };
+      const output = await dispatch({ name, input, bytes, caller: subscriber.caller, client: '' });
+      reply = { op: 'reply', ref, output };
     } catch (error) {
       reply = { op: 'reply', ref, error: toRefusal(error, context.log, 'socket').body };
     }

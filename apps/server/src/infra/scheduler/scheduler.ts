@@ -67,7 +67,7 @@ class Lane {
   }
 }
 
-export function createScheduler(clock: Clock, log: Log): Scheduler {
+export function createScheduler(clock: Clock, log: Log, onFailure?: (job: string) => void): Scheduler {
   const lanes = new Map<string, Lane>();
   const loops: Promise<void>[] = [];
   let isClosed = false;
@@ -82,6 +82,7 @@ export function createScheduler(clock: Clock, log: Log): Scheduler {
         sleepMs = Math.min(sleepMs, Math.max(SHORTEST_SLEEP_MS, dueAt - clock.now()));
       } catch (error) {
         log.error('job failed', { job: job.name, error });
+        onFailure?.(job.name);
       }
       await lane.sleep(sleepMs);
     }
