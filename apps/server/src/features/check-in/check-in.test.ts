@@ -105,15 +105,13 @@ test('a daily timer moves on by one day for any number of early check-ins, and g
   expect(await timerOf(ada)).toBeNull();
 });
 
-test('a miss during an active SOS escalates that SOS again from 0 s', async () => {
+test('a miss during an active SOS clears its responses and alerts everyone', async () => {
   const { ada, cam, dee } = await circleOf(server);
   const sosId = await startSos(ada);
   await cam.call('respond_sos', { sosId, responding: true });
   await set(ada, after(10 * MINUTE));
   await server.advance(10 * MINUTE);
   expect(await received(cam)).toMatchObject({ id: sosId, round: 2, responding: false });
-  expect(await rounds(dee)).toEqual([null]);
-  await server.advance(MINUTE);
   expect(await rounds(cam, dee)).toEqual([2, 1]);
 });
 

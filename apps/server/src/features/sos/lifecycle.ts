@@ -89,11 +89,11 @@ export async function startSos(tx: Transaction, start: Start): Promise<void> {
   await escalate(tx, [sosId]);
 }
 
-/** Clears the responses of these senders' active SOSes, and has them escalate again from 0 s. */
+/** Clears the responses of these senders' active SOSes and alerts everyone: a second alarm must delay nobody's round. */
 async function restart(tx: Transaction, senderIds: string[]): Promise<Map<string, string>> {
   const rows = await tx.query<{ id: string; sender_id: string }>(
     `with restarted as (
-       update sos_events set escalated_at = $2, circle_open = false, repeats = 0, withdrawn_by = null
+       update sos_events set escalated_at = $2, circle_open = true, repeats = 0, withdrawn_by = null
        where sender_id = any($1) and state = 'active' returning id, sender_id
      ), cleared as (
        update sos_recipients set rung = false, responded_at = null, response = null

@@ -33,6 +33,8 @@ const SHORTEST_SLEEP_MS = 2;
 
 class Lane {
   readonly job: Job;
+  /** How many of its runs found work, whoever asked for them. */
+  batches = 0;
   #turn: Promise<unknown> = Promise.resolve();
   #isWanted = false;
   #endSleep: () => void = () => {};
@@ -43,7 +45,11 @@ class Lane {
 
   /** Runs take turns, so that a drain also waits for the run that is under way. */
   run(): Promise<boolean> {
-    const run = this.#turn.then(() => this.job.run());
+    const run = this.#turn.then(async () => {
+      const hadWork = await this.job.run();
+      if (hadWork) this.batches++;
+      return hadWork;
+    });
     this.#turn = run.catch(() => {});
     return run;
   }
@@ -98,11 +104,12 @@ export function createScheduler(clock: Clock, log: Log, onFailure?: (job: string
     },
     wake: (name) => lanes.get(name)?.wake(),
     async drain(): Promise<void> {
-      // A lane's own loop may have done the work just before its turn here, so it takes two quiet rounds to be sure.
-      for (let quietRounds = 0; quietRounds < 2; ) {
-        quietRounds++;
+      // One job's work can make another's due, also when its own loop did that work, so a round has to see none at all.
+      const batches = (): number => [...lanes.values()].reduce((sum, lane) => sum + lane.batches, 0);
+      for (let before = -1; before !== batches(); ) {
+        before = batches();
         for (const lane of lanes.values()) {
-          if (await lane.run()) quietRounds = 0;
+          await lane.run();
           await lane.job.settled?.();
         }
       }
