@@ -17,7 +17,7 @@ import { pushText } from './alert-text';
 import { reportError } from './errors';
 import { follow } from './follow';
 import { isInFront, onFrontChange } from './front';
-import { registerAddress, takePushToken } from './phone/address';
+import { onPushToken, registerAddress, serverCanWake, takePushToken } from './phone/address';
 import { payloadIn } from './phone/payload';
 
 function open(response: NotificationResponse | null): void {
@@ -54,16 +54,17 @@ export function startPush(engine: Engine): Cancel {
       const payload = payloadIn(request.content.data);
       if (payload) engine.ringing.handlePush(payload).catch(reportError);
     }),
-    addPushTokenListener(({ data }) => takePushToken(data) && register()),
+    addPushTokenListener(({ data }) => takePushToken(data)),
   ];
   const stops = [
     follow(
       engine,
-      ({ session, me, server, link }) => [session, me?.deviceId, server, link === 'live'],
+      ({ session, me, server }) => [session, me?.deviceId, server && serverCanWake(server)],
       () => registerAddress(engine),
     ),
     // The address says whether critical alerts are allowed, which the system asks in front of the app.
     onFrontChange(() => isInFront() && register()),
+    onPushToken(register),
   ];
   return () => {
     setNotificationHandler(null);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, ListRow, Tag, toast } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
@@ -38,7 +39,7 @@ export function FindingRow({ finding }: { finding: Finding }): ReactElement {
       icon={icon}
       label={label}
       description={finding.state === 'granted' ? undefined : without}
-      trailing={status()}
+      trailing={<View>{status()}</View>}
     />
   );
 }

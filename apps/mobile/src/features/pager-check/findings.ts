@@ -43,7 +43,11 @@ export function startPagerCheck(engine: Engine): Cancel {
       ({ session, me, server }) => [session, me?.deviceId, server],
       () => checkPager(engine),
     ),
-    onFrontChange(() => isInFront() && check()),
+    onFrontChange(() => {
+      // The server lowers the level by itself when a push address dies.
+      reported = undefined;
+      if (isInFront()) check();
+    }),
     pagerCheck.onChange(check),
   ];
   return () => {

@@ -91,12 +91,12 @@ const wordings: Record<Requirement, (finding: Finding) => Wording> = {
   browser_push: () => ({
     icon: 'computer',
     label: t('With this tab closed'),
-    without: t('Nothing arrives without notifications and the browser’s push service. Keep this tab open.'),
+    without: t('Nothing arrives. Keep this tab open.'),
   }),
   browser_silent_mode: () => ({
     icon: 'moon',
     label: t('Through silent mode'),
-    without: t('No browser can ring through silent mode or Do Not Disturb. For the night, use the phone app.'),
+    without: t('No browser can. For the night, use the phone app.'),
   }),
 };
 

@@ -10,7 +10,6 @@ import { clock } from '../clock';
 const TOKEN_WAIT_MS = 10 * SECOND;
 
 let token: string | undefined;
-let registered: string | undefined;
 const listeners = new Set<() => void>();
 
 /** Push credentials belong to one build of the app: a server cannot wake any other. */
@@ -31,12 +30,10 @@ export function onPushToken(listener: () => void): Cancel {
   return () => listeners.delete(listener);
 }
 
-/** False when it is the token that was known already. */
-export function takePushToken(next: string): boolean {
-  if (next === token) return false;
+export function takePushToken(next: string): void {
+  if (next === token) return;
   token = next;
   for (const listener of listeners) listener();
-  return true;
 }
 
 /** It fails with no network or no Play services, which the pager check then shows. */
@@ -73,11 +70,7 @@ async function pushAddress(): Promise<PushAddress | null> {
 /** With no token at hand, the address that the server already has is left alone. */
 export async function registerAddress(engine: Engine): Promise<void> {
   const { session, me, server } = engine.getState();
-  if (session !== 'signed_in') registered = undefined;
   if (session !== 'signed_in' || !me || !server) return;
   const push = serverCanWake(server) ? await pushAddress() : ({ service: 'local', token: me.deviceId } as const);
-  const news = JSON.stringify([me.deviceId, push]);
-  if (!push || news === registered || engine.getState().me?.deviceId !== me.deviceId) return;
-  await engine.account.updateDevice({ push });
-  registered = news;
+  if (push && engine.getState().me?.deviceId === me.deviceId) await engine.account.updateDevice({ push });
 }

@@ -52,8 +52,8 @@ export function wordFields(): Fields {
 
 export function accountFields(engine: Engine): Fields {
   const credential = engine.account.receiptCredential();
-  if (!credential) return {};
-  const { me, contacts, incomingRequests } = engine.getState();
+  const { session, me, contacts, incomingRequests } = engine.getState();
+  if (!credential || session === 'signed_out') return {};
   const people = [...incomingRequests, ...contacts, ...(me ? [me] : [])].flatMap(({ userId, displayName, mascot }) => [
     [`name.${userId}`, displayName],
     [`mascot.${userId}`, mascot],

@@ -41,7 +41,13 @@ export function keepLedger(engine: Engine): void {
   ringing.setWords(wordFields());
   follow(
     engine,
-    ({ session, me, contacts, incomingRequests }) => [session, me, contacts, incomingRequests],
+    ({ session, me, contacts, incomingRequests }) => [
+      session,
+      me,
+      contacts,
+      incomingRequests,
+      engine.account.receiptCredential()?.receiptToken,
+    ],
     async () => ringing.setAccount(accountFields(engine)),
   );
   follow(
