@@ -217,3 +217,14 @@ test('a device that cannot alert reports nothing as delivered until it can', asy
     { count: 2, nudge: { content: { text: 'two' } } },
   ]);
 });
+
+test('a page from a phone whose date was reset by years while it was offline still arrives', async () => {
+  const { world, ana, ben } = await pair();
+  ana.network.goOffline();
+  ana.clockSkewMs = -20 * 365 * 24 * 60 * MINUTE;
+  await ana.restart();
+  await ana.send(ben, 'Call me', { urgent: true });
+  ana.network.goOnline();
+  await world.advance(MINUTE);
+  expect(await texts(ben, ana)).toEqual(['Call me']);
+});

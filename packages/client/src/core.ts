@@ -20,6 +20,6 @@ export interface Core {
 }
 
 /** Ordered by time, which keeps the server's indexes compact. */
-export function newId({ ports, time }: Pick<Core, 'ports' | 'time'>): string {
-  return v7({ msecs: Math.max(0, time.now()), random: ports.sodium.randombytes_buf(16) });
+export function newId({ ports, time }: Pick<Core, 'ports' | 'time'>, notBefore = 0): string {
+  return v7({ msecs: Math.max(0, Math.max(time.now(), notBefore)), random: ports.sodium.randombytes_buf(16) });
 }

@@ -28,9 +28,11 @@ export const serverErrors = {
   you_blocked: [409, 'You blocked this person'],
   declined_recently: [409, 'Not accepted. You can ask again 7 days after they declined.'],
   circle_full: [409, 'A circle holds up to 250 people, and this one is full.'],
+  too_many_requests: [409, 'You have 250 requests waiting for an answer. Cancel some first.'],
   not_connected: [403, 'You can only page people who have accepted you.'],
 
   devices_changed: [409, 'Their devices changed, so the nudge has to be sealed again.'],
+  too_old: [409, 'That nudge was written too long ago to be sent. Send it again as a new one.'],
   media_missing: [409, 'The photo or recording has not been uploaded.'],
   link_expired: [403, 'That link has expired.'],
   quota_exceeded: [413, 'You have used all your space for photos and voice on this server.'],

@@ -8,6 +8,7 @@ export * from './circle/schemas.ts';
 export * from './errors.ts';
 export * from './limits.ts';
 export * from './media/cipher.ts';
+export * from './nudges/id-age.ts';
 export * from './nudges/schemas.ts';
 export * from './nudges/status.ts';
 export * from './nudges/stickers.ts';

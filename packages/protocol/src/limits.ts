@@ -22,6 +22,10 @@ export const limits = {
   avatarBytes: 100_000,
   devicesPerUser: 8,
   contactsPerUser: 250,
+  /** Requests that wait for an answer. */
+  requestsSent: 250,
+  requestsReceived: 500,
+  endedSosPerUser: 200,
   urgentPerPairPerHour: 10,
   codeTries: 5,
   receiptsPerCall: 500,
@@ -36,6 +40,8 @@ export const timings = {
   accessTokenLifetime: 15 * MINUTE,
   refreshProofTolerance: 10 * MINUTE,
   waitAfterDecline: 7 * DAY,
+  /** A nudge whose id is older is refused, so the server need not remember it for ever. */
+  nudgeIdLifetime: 730 * DAY,
   signedUrlLifetime: 10 * MINUTE,
   poll: 20 * SECOND,
   heartbeat: 20 * SECOND,

@@ -10,6 +10,7 @@ import { media } from './media/index.ts';
 import { nudges } from './nudges/index.ts';
 import { push } from './push/index.ts';
 import { reports } from './reports/index.ts';
+import { retention } from './retention/index.ts';
 import { sos } from './sos/index.ts';
 import { sync } from './sync/index.ts';
 
@@ -28,4 +29,5 @@ export const features: Feature[] = [
   push,
   apple,
   crashes,
+  retention,
 ];

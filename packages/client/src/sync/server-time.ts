@@ -16,6 +16,11 @@ export class ServerTime {
     return Math.round(this.#clock.monotonicTime() + this.#aheadOfMonotonic);
   }
 
+  /** False while the time rests on the device's own date. */
+  get isHeard(): boolean {
+    return this.#heard;
+  }
+
   /** How far the server's clock is ahead of the device's date. */
   get offset(): number {
     return this.now() - this.#clock.wallTime();

@@ -12,7 +12,15 @@ export const circleCalls = {
     auth: 'device',
     input: z.object({ pagerId: typedPagerId }),
     output: z.object({ connection }),
-    errors: ['id_not_found', 'own_id', 'already_connected', 'you_blocked', 'declined_recently', 'circle_full'],
+    errors: [
+      'id_not_found',
+      'own_id',
+      'already_connected',
+      'you_blocked',
+      'declined_recently',
+      'circle_full',
+      'too_many_requests',
+    ],
   },
   respond_request: {
     summary: 'Accepts or declines a request.',

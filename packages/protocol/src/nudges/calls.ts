@@ -19,7 +19,7 @@ export const nudgeCalls = {
     }),
     /** `sealedFor` comes with a repeated id, whose first envelope is the one that stands. */
     output: z.object({ status: nudgeStatus, sealedFor: z.array(id).optional() }),
-    errors: ['not_connected', 'devices_changed', 'media_missing', 'conflict'],
+    errors: ['not_connected', 'devices_changed', 'media_missing', 'conflict', 'too_old', 'quota_exceeded'],
   },
   send_receipts: {
     summary: 'Reports nudges as delivered, seen or acknowledged. Any that are not yours to report are passed over.',

@@ -1,8 +1,11 @@
-import { type CallInput, fromTimestamp, PagerError, timings } from '@nudge/protocol';
+import { type CallInput, fromTimestamp, HOUR, PagerError, timings } from '@nudge/protocol';
 import type { Handler } from '../../feature.ts';
 import { transact } from '../../infra/db/transaction.ts';
+import type { RateLimit } from '../../infra/rate-limits.ts';
 import { afterCheckIn, extendedDeadline, firstDeadline, warningTime } from './deadlines.ts';
 import { announce, moveDeadline, readTimers, type Timer } from './store.ts';
+
+const NEW_TIMERS: RateLimit = { name: 'check-ins', most: 120, perMs: HOUR, scales: true };
 
 export const set: Handler<'set_check_in'> = async ({ context, caller, input: { checkInId, when, sealed } }) => {
   const { userId } = caller;
@@ -13,6 +16,7 @@ export const set: Handler<'set_check_in'> = async ({ context, caller, input: { c
       [userId, checkInId, new Date(tx.now), new Date(tx.now - timings.checkInLongest)],
     );
     if (fresh.length === 0) return;
+    await context.rateLimits.take(NEW_TIMERS, userId, tx);
     const dueAt = firstDeadline(when, tx.now);
     const [replaced] = await readTimers(tx, [userId]);
     if (replaced) await moveDeadline(tx, replaced, null);

@@ -19,14 +19,23 @@ export async function removeContact(tx: Transaction, userId: string, otherId: st
   await dismiss(tx, userId, otherId);
 }
 
+export async function blockContact(
+  tx: Transaction,
+  userId: string,
+  otherId: string,
+  blockedName: string | null,
+): Promise<void> {
+  await moveSide(tx, userId, otherId, 'blocked', { blockedName });
+  await dismiss(tx, userId, otherId);
+}
+
 export const blockUser: Handler<'block_user'> = ({ context, caller, input: { userId: otherId } }) =>
   transact(context, { caller, lock: [otherId] }, async (tx) => {
     const [seen] = await readConnections(tx, caller.userId, [otherId]);
     if (!seen) throw new PagerError('not_found');
     if (seen.state === 'blocked') return {};
     const blockedName = 'profile' in seen ? seen.profile.displayName : null;
-    await moveSide(tx, caller.userId, otherId, 'blocked', { blockedName });
-    await dismiss(tx, caller.userId, otherId);
+    await blockContact(tx, caller.userId, otherId, blockedName);
     return {};
   });
 

@@ -5,7 +5,8 @@ import { blockUser, removeContact, unblockUser, updateContact } from './contacts
 import { cancelRequest, respondRequest, sendRequest } from './requests.ts';
 import { readConnections } from './views.ts';
 
-export { removeContact } from './contacts.ts';
+export { blockContact, removeContact } from './contacts.ts';
+export { withdrawRequest } from './requests.ts';
 export { acquaintanceIds, announceToContacts, contactIds, watcherIds, withContacts } from './store.ts';
 export { deviceKeysOf, readRingLevel } from './views.ts';
 

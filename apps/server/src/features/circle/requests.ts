@@ -12,6 +12,19 @@ async function assertRoom(tx: Transaction, userId: string): Promise<void> {
   if ((await contactIds(tx, userId)).length >= limits.contactsPerUser) throw new PagerError('circle_full');
 }
 
+async function assertRoomToAsk(tx: Transaction, userId: string, otherId: string): Promise<void> {
+  const [waiting = { sent: 0, received: 0 }] = await tx.query<{ sent: number; received: number }>(
+    `select (select count(*) from connections where owner_id = $1 and state = 'outgoing') as sent,
+       (select count(*) from connections where owner_id = $2 and state = 'incoming') as received`,
+    [userId, otherId],
+  );
+  if (waiting.sent >= limits.requestsSent) throw new PagerError('too_many_requests');
+  if (waiting.received >= limits.requestsReceived) {
+    const message = 'They have too many requests waiting. Ask them to add you instead.';
+    throw new PagerError('too_many_requests', { message });
+  }
+}
+
 async function connect(tx: Transaction, accepterId: string, requesterId: string): Promise<void> {
   await assertRoom(tx, accepterId);
   await assertRoom(tx, requesterId);
@@ -32,6 +45,7 @@ async function ask(tx: Transaction, userId: string, otherId: string): Promise<vo
   if (retryAfterMs > 0) throw new PagerError('declined_recently', { retryAfterMs });
   if (mine?.state !== 'outgoing') {
     await assertRoom(tx, userId);
+    await assertRoomToAsk(tx, userId, otherId);
     await moveSide(tx, userId, otherId, 'outgoing');
   }
   // Someone who blocked the asker hears nothing, and the request looks pending.
@@ -69,13 +83,15 @@ export const respondRequest: Handler<'respond_request'> = ({ context, caller, in
   });
 
 /** It also clears a declined request from the list. The wait stays. */
+export async function withdrawRequest(tx: Transaction, askerId: string, otherId: string): Promise<void> {
+  const state = (await readSide(tx, askerId, otherId))?.state;
+  if (state !== 'outgoing' && state !== 'declined') return;
+  await moveSide(tx, askerId, otherId, 'removed');
+  if ((await readSide(tx, otherId, askerId))?.state === 'incoming') await moveSide(tx, otherId, askerId, 'removed');
+}
+
 export const cancelRequest: Handler<'cancel_request'> = ({ context, caller, input: { userId: otherId } }) =>
   transact(context, { caller, lock: [otherId] }, async (tx) => {
-    const state = (await readSide(tx, caller.userId, otherId))?.state;
-    if (state !== 'outgoing' && state !== 'declined') return {};
-    await moveSide(tx, caller.userId, otherId, 'removed');
-    if ((await readSide(tx, otherId, caller.userId))?.state === 'incoming') {
-      await moveSide(tx, otherId, caller.userId, 'removed');
-    }
+    await withdrawRequest(tx, caller.userId, otherId);
     return {};
   });

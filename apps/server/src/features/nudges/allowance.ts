@@ -21,19 +21,12 @@ export class Allowance {
     this.#context = context;
   }
 
-  isSpent(userId: string): boolean {
-    const until = this.#spentUntil.get(userId);
-    return until !== undefined && until > this.#context.clock.now();
-  }
-
-  /** Lets through only the repeat of a nudge that was accepted. */
-  async refuseIfNew(userId: string, nudgeId: string): Promise<void> {
-    const { db, clock } = this.#context;
-    if ((await db.query('select from nudges where id = $1', [nudgeId])).length > 0) return;
-    throw new PagerError('quota_exceeded', {
-      message: 'You have sent as many nudges as this server stores for one person in 30 days. Urgent ones still go.',
-      retryAfterMs: (this.#spentUntil.get(userId) ?? 0) - clock.now(),
-    });
+  refusalFor(userId: string): PagerError | null {
+    const retryAfterMs = (this.#spentUntil.get(userId) ?? 0) - this.#context.clock.now();
+    if (retryAfterMs <= 0) return null;
+    const message =
+      'You have sent as many nudges as this server stores for one person in 30 days. Urgent ones still go.';
+    return new PagerError('quota_exceeded', { message, retryAfterMs });
   }
 
   spend(userId: string, { sealed }: CallInput<'send_nudge'>): void {

@@ -1,4 +1,4 @@
-import { isFurther, type NudgeStatus, PagerError, type ReceiptState } from '@nudge/protocol';
+import { isFurther, isIdTooOld, type NudgeStatus, PagerError, type ReceiptState } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import { type Handler, perContext } from '../../feature.ts';
 import { Allowance } from './allowance.ts';
@@ -21,7 +21,11 @@ function statusOf({ statuses }: Answer, nudgeId: string): { status: NudgeStatus 
 
 export const sendNudge: Handler<'send_nudge'> = async ({ context, caller, input }) => {
   const allowance = allowanceOf(context);
-  if (!input.urgent && allowance.isSpent(caller.userId)) await allowance.refuseIfNew(caller.userId, input.id);
+  const refusal = isIdTooOld(input.id, context.clock.now())
+    ? new PagerError('too_old')
+    : !input.urgent && allowance.refusalFor(caller.userId);
+  // The repeat of a nudge that was accepted still gets its first answer.
+  if (refusal && (await context.db.query('select from nudges where id = $1', [input.id])).length === 0) throw refusal;
   const answer = await submit(context, { caller, send: input });
   if (!answer.sealedFor) allowance.spend(caller.userId, input);
   return { ...statusOf(answer, input.id), sealedFor: answer.sealedFor };

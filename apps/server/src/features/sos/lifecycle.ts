@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FINAL_ROUND, PagerError, type Sealed, type SosUpdate } from '@nudge/protocol';
+import { FINAL_ROUND, limits, PagerError, type Sealed, type SosUpdate } from '@nudge/protocol';
 import type { Transaction } from '../../infra/db/transaction.ts';
 import { noticePush } from '../../infra/push/queue.ts';
 import { announceToRecipients, escalate } from './escalation.ts';
@@ -38,12 +38,22 @@ async function insert(tx: Transaction, { sosId, senderId, checkInId, update }: S
   );
 }
 
+/** An SOS is never rate-limited, so this is what keeps one account from filling the disk with them. */
+export async function forgetOldestEnded(tx: Transaction, senderId: string): Promise<void> {
+  await tx.query(
+    `delete from sos_events where id = any(array(
+       select id from sos_events where sender_id = $1 and state <> 'active' order by ended_at desc offset $2))`,
+    [senderId, limits.endedSosPerUser - 1],
+  );
+}
+
 /** Ends an active SOS, deletes its position and stops its ringing. */
 export async function endSos(
   tx: Transaction,
   sos: { id: string; senderId: string },
   safe: string | null,
 ): Promise<void> {
+  await forgetOldestEnded(tx, sos.senderId);
   const recipients = await tx.query<Round & { silencedRound: number }>(
     `with ended as (
        update sos_events set state = $2, safe = $3, ended_at = $4, next_alert_at = null, withdrawn_by = null where id = $1

@@ -1,4 +1,4 @@
-import { PagerError } from '@nudge/protocol';
+import { fromTimestamp, PagerError } from '@nudge/protocol';
 import type { Caller, Handler } from '../../feature.ts';
 import type { Queryable } from '../../infra/db/database.ts';
 import { type Transaction, transact } from '../../infra/db/transaction.ts';
@@ -13,12 +13,14 @@ interface Recipient extends Round {
   delivered: boolean;
   responding: boolean;
   silencedRound: number;
+  rungAt: string;
 }
 
 async function readRecipient(tx: Transaction, sosId: string, userId: string): Promise<Recipient> {
   const [recipient] = await tx.query<Recipient>(
     `select sos_id as "sosId", sender_id as "senderId", user_id as "userId", round, silenced_round as "silencedRound",
-       state = 'active' as active, delivered_at is not null as delivered, responded_at is not null as responding
+       state = 'active' as active, delivered_at is not null as delivered, responded_at is not null as responding,
+       rung_at as "rungAt"
      from sos_recipients join sos_events on id = sos_id where sos_id = $1 and user_id = $2 and shared`,
     [sosId, userId],
   );
@@ -39,7 +41,10 @@ async function noteReceipt(tx: Transaction, recipient: Recipient, caller: Caller
      where sos_id = $1 and user_id = $2`,
     [sosId, userId, new Date(tx.now), silenced],
   );
-  if (!delivered) tx.emit(senderId, 'sos.changed', sosId);
+  if (!delivered) {
+    tx.emit(senderId, 'sos.changed', sosId);
+    tx.afterCommit(() => tx.context.metrics?.delivered('sos', tx.now - fromTimestamp(recipient.rungAt)));
+  }
   if (silences) {
     tx.emit(userId, 'sos.changed', sosId);
     tx.push(sosPush('stop', { ...recipient, round: silenced }, tx.now), { exceptDeviceId: caller.deviceId });

@@ -3,7 +3,7 @@ import type { Caller, Handler } from '../../feature.ts';
 import { type Scope, transact } from '../../infra/db/transaction.ts';
 import { withContacts } from '../circle/index.ts';
 import { escalate } from './escalation.ts';
-import { endSos, startSos } from './lifecycle.ts';
+import { endSos, forgetOldestEnded, startSos } from './lifecycle.ts';
 import { senderSharingWith } from './sharing.ts';
 
 const withCircle = (caller: Caller): Scope => ({
@@ -27,8 +27,9 @@ export const update: Handler<'update_sos'> = ({ context, caller, input: { sosId,
       `with active as (
          select id from sos_events where id = $1 and sender_id = $2 and state = 'active'
        ), stored as (
-         update sos_updates set type = 'sos', envelope = $3, keys = $4, written_at = $5
-         where sos_id = (select id from active) and written_at <= $5 returning sos_id
+         insert into sos_updates as u select id, 'sos', $3, $4, $5 from active
+         on conflict (sos_id) do update set type = 'sos', envelope = $3, keys = $4, written_at = $5
+         where u.written_at <= $5 returning sos_id
        )
        select exists (select from stored) as "isNewest", to_json(array(
          select unnest(device_ids) from user_states
@@ -65,6 +66,7 @@ export const resolve: Handler<'resolve_sos'> = async ({ context, caller, input: 
       [sosId],
     );
     if (!sos) {
+      await forgetOldestEnded(tx, caller.userId);
       await tx.query(
         `insert into sos_events (id, sender_id, state, started_at, escalated_at, ended_at, safe)
          values ($1, $2, 'resolved', $3, $3, $3, $4)`,

@@ -1,4 +1,4 @@
-import { PagerError, type ReceiptState } from '@nudge/protocol';
+import { fromOptionalTimestamp, PagerError, type ReceiptState } from '@nudge/protocol';
 import type { Draft, NudgesApi } from '../../api.ts';
 import type { Change } from '../../cache/cache.ts';
 import type { NudgeReader } from '../../cache/nudge-table.ts';
@@ -37,6 +37,13 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
     return nudge;
   }
 
+  /** The server refuses an id that is years old, as one would be from a phone whose date was reset while offline. */
+  async function lastKnownTime(contactId: string): Promise<number> {
+    const newest = await cache.read((nudges) => nudges.thread(contactId, { limit: 20 }));
+    const connectedAt = fromOptionalTimestamp(contactOf(cache.docs, contactId)?.connection.changedAt ?? null) ?? 0;
+    return Math.max(connectedAt, ...newest.map(({ status }) => status?.createdAt ?? 0));
+  }
+
   async function send(contactId: string, draft: Draft, urgent: boolean, replacedId?: string): Promise<string> {
     core.session.require();
     const requireContact = (docs: Change['docs']): void => {
@@ -44,7 +51,7 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
     };
     requireContact(cache.docs);
     const content = await bodyOf(draft, media);
-    const id = newId(core);
+    const id = newId(core, core.time.isHeard ? 0 : await lastKnownTime(contactId));
     await cache.write(async (change) => {
       requireContact(change.docs);
       if (replacedId) {
