@@ -1,9 +1,12 @@
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
 import { addAccountCommands } from './commands/account.ts';
+import { addAdminCommands } from './commands/admin.ts';
+import { addBackupCommands } from './commands/backup.ts';
 import { addCheckInCommands } from './commands/check-in.ts';
 import { addCircleCommands } from './commands/circle.ts';
 import { addDeviceCommands } from './commands/devices.ts';
+import { addDoctorCommand } from './commands/doctor.ts';
 import { addLoginCommand } from './commands/login.ts';
 import { addNudgeCommands } from './commands/nudges.ts';
 import { addRequestCommands } from './commands/requests.ts';
@@ -58,6 +61,9 @@ function createProgram(): Command {
   addDeviceCommands(program, output);
   program.commandsGroup('Hosting:');
   addServeCommand(program, output);
+  addDoctorCommand(program, output);
+  addBackupCommands(program, output);
+  addAdminCommands(program, output);
   return program;
 }
 

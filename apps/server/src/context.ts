@@ -1,23 +1,21 @@
-import { createHmac } from 'node:crypto';
 import { timings } from '@nudge/protocol';
 import type { Config } from './config.ts';
 import type { Feature } from './feature.ts';
-import { createTokens, type Tokens } from './infra/auth/tokens.ts';
+import type { Tokens } from './infra/auth/tokens.ts';
 import { type Clock, systemClock } from './infra/clock.ts';
 import { type Database, openDatabase, type PoolLimits } from './infra/db/database.ts';
 import { migrate } from './infra/db/migrate.ts';
-import { sharedSecret } from './infra/db/secrets.ts';
 import { createTellHost, type TellHost } from './infra/host-notices.ts';
 import { createLog, type Log, type LogStream } from './infra/log.ts';
 import { createMailer, type Mailer } from './infra/mail/mailer.ts';
 import { openMediaStore } from './infra/media-store/index.ts';
 import type { MediaStore } from './infra/media-store/store.ts';
 import { Metrics } from './infra/metrics/metrics.ts';
+import { openNodeKeys } from './infra/node-keys.ts';
 import { Load } from './infra/overload.ts';
 import { PendingWork } from './infra/pending-work.ts';
 import type { PushGateway } from './infra/push/gateway.ts';
 import { createPushGateway } from './infra/push/services.ts';
-import { createWebPush } from './infra/push/web-push.ts';
 import { createRateLimits, type RateLimits } from './infra/rate-limits.ts';
 import { Hub } from './infra/realtime/hub.ts';
 import { createScheduler, type Scheduler } from './infra/scheduler/scheduler.ts';
@@ -44,6 +42,8 @@ export interface Context {
   /** Null unless the host asked for them. */
   metrics: Metrics | null;
   tokens: Tokens;
+  /** Takes up the secrets of a restored backup. */
+  reloadKeys(): Promise<void>;
   rateLimits: RateLimits;
   /** A keyed hash, the same on every node. */
   hash(text: string): Buffer;
@@ -91,13 +91,11 @@ export async function createContext(options: ContextOptions): Promise<Context> {
   const db = openPool({ connections: 12 });
   await migrate(db, migrations);
 
-  const hashKey = await sharedSecret(db, 'hash');
-  const hash = (text: string): Buffer => createHmac('sha256', hashKey).update(text).digest();
+  const { hash, tokens, webPush, reload: reloadKeys } = await openNodeKeys(config, clock, db);
 
   const terminal = overrides.terminal ?? process.stdout;
   const tellHost = createTellHost(terminal, clock);
   const hub = new Hub((): Context => context, { databaseUrl, log });
-  const webPush = await createWebPush(config, clock, db);
   const pushGateway = overrides.pushGateway ?? createPushGateway({ config, clock, log, hub, tellHost }, webPush);
   onClose(() => pushGateway.close());
 
@@ -109,20 +107,23 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     log,
     db,
     sosDb: openPool({ connections: 4, timeoutMs: timings.callTimeout }),
-    nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout }),
+    nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout, byKeyOnly: true }),
     pushDb: openPool({ connections: 2 }),
     hub,
     scheduler: createScheduler(clock, log, (job) => metrics?.jobFailed(job)),
     pending: new PendingWork(),
     load: new Load(),
     metrics,
-    tokens: await createTokens(await sharedSecret(db, 'tokens'), clock),
+    tokens,
+    reloadKeys,
     rateLimits: createRateLimits({ db, clock, config, hash }),
     hash,
     mailer: overrides.mailer ?? createMailer(config, terminal),
     mediaStore: overrides.mediaStore ?? (await openMediaStore(config)),
     pushGateway,
-    webPushKey: webPush.publicKey,
+    get webPushKey(): string {
+      return webPush.publicKey;
+    },
     tellHost,
   };
   return context;

@@ -1,6 +1,7 @@
 export { type Config, readConfig, settings } from './config.ts';
 export type { Context, Overrides } from './context.ts';
 export { setSuspended } from './features/account/index.ts';
+export * from './host/index.ts';
 export type { Clock } from './infra/clock.ts';
 export { openMediaStore } from './infra/media-store/index.ts';
 export type { BlobAddress, MediaStore } from './infra/media-store/store.ts';

@@ -16,7 +16,7 @@ export interface Finding {
   message: string;
 }
 
-function codeOf(error: unknown): string {
+export function codeOf(error: unknown): string {
   const { code, cause, name } = error as NodeJS.ErrnoException;
   if (typeof code === 'string') return code;
   return cause ? codeOf(cause) : name;
@@ -62,6 +62,11 @@ export async function checkMediaStore(config: Config): Promise<Finding> {
       ? { name, state: 'works', message: `Photos and voice are kept in ${place}.` }
       : { name, state: 'broken', message: `What was written to ${place} did not come back.` };
   } catch (error) {
-    return { name, state: 'broken', message: `Photos and voice cannot be kept in ${place} (${codeOf(error)}).` };
+    const advice = config.s3Url ? 'Check that the bucket exists, and its keys.' : 'Check its owner and free space.';
+    return {
+      name,
+      state: 'broken',
+      message: `Photos and voice cannot be kept in ${place} (${codeOf(error)}). ${advice}`,
+    };
   }
 }

@@ -35,7 +35,10 @@ async function deleteUser(tx: Transaction, userId: string): Promise<void> {
   await erasePushes(tx, userId);
   await eraseEvents(tx, otherIds, [userId]);
   await tx.query('delete from events where user_id = $1', [userId]);
-  await tx.query('insert into deleted_devices select sha256(uuid_send(id)) from devices where user_id = $1', [userId]);
+  await tx.query(
+    'insert into deleted_devices select sha256(uuid_send(id)) from devices where user_id = $1 on conflict do nothing',
+    [userId],
+  );
   const [user] = await tx.query<{ email: string | null; reference: string }>(
     'delete from users u using pager_ids p where u.id = $1 and p.pager_id = u.pager_id returning email, reference',
     [userId],
@@ -48,11 +51,12 @@ async function deleteUser(tx: Transaction, userId: string): Promise<void> {
   tx.afterCommit(() => hub.recheck(userId));
 }
 
+/** The user and everyone they ever had a connection with must be locked. */
+export const eraseAccount = (tx: Transaction, userId: string): Promise<void> => deleteUser(without(userId, tx), userId);
+
 const deleteAccount: Handler<'delete_account'> = async ({ context, caller }) => {
   const { userId } = caller;
-  await transact(context, { caller, lock: (db) => acquaintanceIds(db, userId) }, (tx) =>
-    deleteUser(without(userId, tx), userId),
-  );
+  await transact(context, { caller, lock: (db) => acquaintanceIds(db, userId) }, (tx) => eraseAccount(tx, userId));
   return {};
 };
 

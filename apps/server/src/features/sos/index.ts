@@ -5,7 +5,7 @@ import { alertEveryone, resolve, start, update } from './sender-calls.ts';
 import { sosJobs } from './timers.ts';
 import { readPings, readSosEvents, sosSnapshot } from './views.ts';
 
-export { raiseMissedCheckIns } from './lifecycle.ts';
+export { endSos, raiseMissedCheckIns } from './lifecycle.ts';
 
 const calls = {
   start_sos: start,

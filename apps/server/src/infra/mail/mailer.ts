@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { MINUTE, SECOND, type ServerInfo, timings } from '@nudge/protocol';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../../config.ts';
 import type { LogStream } from '../log.ts';
 
@@ -17,6 +17,15 @@ function senderOf({ mailFrom, publicUrl }: Config, smtp: URL): string {
   return `nudge@${isIP(host) || host.startsWith('[') ? 'localhost' : host}`;
 }
 
+export function createSmtpTransport(smtpUrl: string): Transporter {
+  const url = new URL(smtpUrl);
+  // A mail server that hangs must fail before the device gives up on the call. The host's own values win.
+  for (const limit of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    if (!url.searchParams.has(limit)) url.searchParams.set(limit, String(8 * SECOND));
+  }
+  return createTransport(url.href);
+}
+
 export function createMailer(config: Config, terminal: LogStream): Mailer {
   if (!config.smtpUrl) {
     return {
@@ -25,13 +34,8 @@ export function createMailer(config: Config, terminal: LogStream): Mailer {
     };
   }
 
-  const url = new URL(config.smtpUrl);
-  // A mail server that hangs must fail before the device gives up on the call. The host's own values win.
-  for (const limit of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(limit)) url.searchParams.set(limit, String(8 * SECOND));
-  }
-  const transport = createTransport(url.href);
-  const from = { name: 'Urgent Nudge', address: senderOf(config, url) };
+  const transport = createSmtpTransport(config.smtpUrl);
+  const from = { name: 'Urgent Nudge', address: senderOf(config, new URL(config.smtpUrl)) };
   return {
     delivery: 'email',
     async sendCode(email: string, code: string): Promise<void> {

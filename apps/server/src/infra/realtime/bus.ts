@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { SECOND } from '@nudge/protocol';
 import pg from 'pg';
 import { createBatcher } from '../batcher.ts';
-import { connectionOptions } from '../db/database.ts';
+import { connectionOptions, type Queryable } from '../db/database.ts';
 import type { Log } from '../log.ts';
 
 export interface BusOptions<Message> {
@@ -20,9 +20,15 @@ const RECONNECT_DELAY = 250;
 /** A notification holds under 8,000 bytes, so a batch travels as consecutive parts. */
 const PART = /.{1,7800}/g;
 
+/** For a change made outside any node: each then compares itself with the database. In a transaction, at its commit. */
+export async function wakeNodes(db: Queryable): Promise<void> {
+  const greeting = Buffer.from(JSON.stringify(['new'])).toString('base64');
+  await db.query('select pg_notify($1, $2)', [CHANNEL, `host 0 ${greeting}`]);
+}
+
 /**
  * Hints from node to node, by NOTIFY after commit. Any of them may be lost.
- * Nodes greet each other, so a node that has long been alone sends nothing.
+ * Nodes greet each other, so a node that is alone sends nothing.
  */
 export class Bus<Message> {
   /** Also the listener's name in `pg_stat_activity`, which is how others know that this node is alive. */
@@ -30,7 +36,7 @@ export class Bus<Message> {
   readonly #options: BusOptions<Message>;
   #client: pg.Client | null = null;
   #timer: NodeJS.Timeout | undefined;
-  #peerHeardAt = Number.NEGATIVE_INFINITY;
+  #hasPeersUntil = 0;
   #parts = '';
   #isClosed = false;
 
@@ -39,7 +45,7 @@ export class Bus<Message> {
   }
 
   get hasPeers(): boolean {
-    return performance.now() - this.#peerHeardAt < PEER_LIFETIME;
+    return performance.now() < this.#hasPeersUntil;
   }
 
   async connect(): Promise<void> {
@@ -56,7 +62,8 @@ export class Bus<Message> {
     if (this.#isClosed) return client.end();
     this.#client = client;
     this.#parts = '';
-    this.#peerHeardAt = performance.now();
+    // Any other node answers the greeting at once.
+    this.#hasPeersUntil = Math.max(this.#hasPeersUntil, performance.now() + GREETING_INTERVAL);
     this.#timer = setInterval(() => void this.#send('here'), GREETING_INTERVAL);
     await this.#send('new');
   }
@@ -91,7 +98,7 @@ export class Bus<Message> {
   #hear(payload: string): void {
     const [node, toCome, part] = payload.split(' ');
     if (node === this.node) return;
-    this.#peerHeardAt = performance.now();
+    this.#hasPeersUntil = performance.now() + PEER_LIFETIME;
     this.#parts += part;
     if (toCome !== '0') return;
     const json = Buffer.from(this.#parts, 'base64').toString();

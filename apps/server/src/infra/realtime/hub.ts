@@ -127,6 +127,7 @@ export class Hub {
   }
 
   async #reconcile(): Promise<void> {
+    await this.#context().reloadKeys();
     const userIds = [...this.#byUser.keys()];
     for (let start = 0; start < userIds.length; start += USERS_PER_QUERY) {
       const rows = await this.#context().db.query<StateRow>(
