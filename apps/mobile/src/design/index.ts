@@ -1,4 +1,5 @@
 export { Avatar } from './components/Avatar';
+export { BackButton } from './components/BackButton';
 export { Badge } from './components/Badge';
 export { Banner } from './components/Banner';
 export { BannerLink } from './components/BannerLink';
@@ -20,7 +21,7 @@ export { SwitchRow } from './components/SwitchRow';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { Touchable } from './components/Touchable';
-export { toast } from './components/toast';
+export { toast, toastError } from './components/toast';
 export { useAnnouncement } from './environment/announce';
 export { nativeDriver, useReducedMotion } from './environment/motion';
 export { fontStyle, useFontScale } from './environment/typography';

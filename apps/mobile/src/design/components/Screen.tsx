@@ -1,20 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { t } from '@/locale';
 import { useTheme } from '../ThemeProvider';
 import type { ColorRole } from '../themes';
 import { size, space } from '../tokens';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 interface Props {
@@ -41,11 +32,6 @@ interface Props {
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
   testID?: string;
-}
-
-function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function Screen({
@@ -77,7 +63,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {!hideHeader && (
           <View style={[styles.header, column, Boolean(back) && styles.headerWithBack]}>
-            {back && <IconButton icon="back" label={t('Back')} onPress={back === true ? goBack : back} />}
+            {back && <BackButton onPress={back === true ? undefined : back} />}
             {leading}
             <View style={styles.titles}>
               <Text
@@ -100,13 +86,14 @@ export function Screen({
         )}
         {scroll ? (
           // A keyboard can scroll only what it can focus.
-          <ScrollView
+          <ScrollArea
             {...(Platform.OS === 'web' && { tabIndex: 0, dataSet: { focusRing: 'inset' } })}
-            keyboardShouldPersistTaps="handled"
+            hasHeader={!hideHeader}
+            hasFooter={Boolean(footer)}
             contentContainerStyle={[styles.content, column, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[styles.fill, column, contentStyle]}>{children}</View>
         )}

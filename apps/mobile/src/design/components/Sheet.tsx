@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/locale';
 import { nativeDriver, useReducedMotion } from '../environment/motion';
@@ -8,6 +8,7 @@ import { useTheme } from '../ThemeProvider';
 import { radius, size, space, spring } from '../tokens';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -59,9 +60,9 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
             </Text>
             <IconButton icon="close" label={t('Close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollArea hasHeader hasFooter={Boolean(footer)} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -86,8 +87,9 @@ const styles = StyleSheet.create({
     paddingStart: space.gutter,
     paddingEnd: space.md,
     paddingTop: space.md,
+    paddingBottom: space.xs,
   },
   title: { flex: 1 },
-  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });

@@ -46,9 +46,10 @@ export function Touchable({
     shrink: still ? styles.dim : styles.shrink,
   };
 
-  // react-native-web takes the space bar only on buttons.
+  // react-native-web takes the space bar only on buttons, and leaves Enter on a link to a real anchor.
   function onKeyDown(event: KeyPress): void {
-    if (event.key !== ' ' || role === 'button') return;
+    const isUnhandled = event.key === ' ' ? role !== 'button' : event.key === 'Enter' && role === 'link';
+    if (!isUnhandled) return;
     event.preventDefault();
     if (!event.repeat && !disabled) onPress?.();
   }

@@ -9,3 +9,5 @@ export function toast(message: string, kind: 'done' | 'error' = 'done'): void {
   // Android speaks its own toasts, and the web's sit in a live region.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const toastError = (message: string): void => toast(message, 'error');

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@nudge/protocol';
-import { toast } from '@/design';
+import { toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 
 export const EXTENSIONS = [15 * MINUTE, HOUR];
@@ -12,10 +12,7 @@ export interface Answers {
 
 export function useAnswers(): Answers {
   const { checkIn } = useEngine();
-  const answer = useAction(
-    (send: () => Promise<void>) => send(),
-    (message) => toast(message, 'error'),
-  );
+  const answer = useAction((send: () => Promise<void>) => send(), toastError);
   return {
     ok: () => void answer.run(() => checkIn.ok()),
     extend: (byMs) => void answer.run(() => checkIn.extend(byMs)),

@@ -2,7 +2,7 @@ import type { IncomingRequest } from '@nudge/client';
 import { formatPagerId } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet, Button, Card, IconButton, space, Text, toast } from '@/design';
+import { ActionSheet, Button, Card, IconButton, space, Text, toast, toastError } from '@/design';
 import { PersonAvatar, useAction, useEngine } from '@/engine';
 import { formatAge, isolate, t } from '@/locale';
 import { BlockConfirm } from './confirmations';
@@ -13,16 +13,12 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
   const name = request.displayName;
   const [sheet, setSheet] = useState<'more' | 'block' | 'report'>();
   const close = (): void => setSheet(undefined);
-  const answer = useAction(
-    async (accept: boolean) => {
-      await engine.circle.respondToRequest(request.userId, accept);
-      if (!accept) toast(t('Request declined'));
-      else if (engine.getState().link === 'offline')
-        toast(t('{{name}} joins your circle once you are online', { name }));
-      else toast(t('You accepted {{name}}', { name }));
-    },
-    (message) => toast(message, 'error'),
-  );
+  const answer = useAction(async (accept: boolean) => {
+    await engine.circle.respondToRequest(request.userId, accept);
+    if (!accept) toast(t('Request declined'));
+    else if (engine.getState().link === 'offline') toast(t('{{name}} joins your circle once you are online', { name }));
+    else toast(t('You accepted {{name}}', { name }));
+  }, toastError);
   return (
     <Card>
       <View style={styles.person}>

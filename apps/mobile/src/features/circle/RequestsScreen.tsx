@@ -2,7 +2,7 @@ import type { OutgoingRequest } from '@nudge/client';
 import { formatPagerId, MINUTE } from '@nudge/protocol';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, ListRow, Screen, Section, toast } from '@/design';
+import { Button, EmptyState, ListRow, Screen, Section, toastError } from '@/design';
 import { OfflineBanner, useAction, useEngine, useEngineState, useMe, useNow } from '@/engine';
 import { formatAge, formatSpan, t } from '@/locale';
 import { IncomingRequestCard } from './IncomingRequestCard';
@@ -51,7 +51,7 @@ function OutgoingRow({ request, now }: { request: OutgoingRequest; now: number }
   const id = formatPagerId(pagerId);
   const action = useAction(
     () => (retryAt === null ? circle.cancelRequest(userId) : circle.sendRequest(pagerId)),
-    (message) => toast(message, 'error'),
+    toastError,
   );
   if (retryAt !== null && retryAt > now) {
     const description = t('Not accepted. You can ask again in {{time}}.', { time: formatSpan(retryAt - now) });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, ListRow, Tag, toast } from '@/design';
+import { Button, ListRow, Tag, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import type { Finding } from '@/platform/pager-check-contract';
@@ -10,13 +10,10 @@ import { wordingOf } from './requirements';
 export function FindingRow({ finding }: { finding: Finding }): ReactElement {
   const engine = useEngine();
   const { icon, label, without } = wordingOf(finding);
-  const fix = useAction(
-    async () => {
-      await finding.fix?.();
-      await checkPager(engine);
-    },
-    (message) => toast(message, 'error'),
-  );
+  const fix = useAction(async () => {
+    await finding.fix?.();
+    await checkPager(engine);
+  }, toastError);
 
   function status(): ReactElement {
     if (finding.state === 'granted') return <Tag tone="positive" icon="check" label={t('On')} />;

@@ -1,7 +1,7 @@
 import type { Ring } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, space, Text, ThemeScope, toast, useTheme } from '@/design';
+import { Button, Icon, space, Text, ThemeScope, toastError, useTheme } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { useStage } from './stage';
@@ -11,10 +11,7 @@ export function RingBar(): ReactElement | null {
   const { colors } = useTheme();
   const engine = useEngine();
   const stage = useStage();
-  const acknowledge = useAction(
-    (ring: Ring) => engine.ringing.acknowledge(ring),
-    (message) => toast(message, 'error'),
-  );
+  const acknowledge = useAction((ring: Ring) => engine.ringing.acknowledge(ring), toastError);
   if (stage?.mode !== 'set_aside') return null;
   const { ring } = stage;
   return (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Button, Confirm, EmptyState, Screen, toast } from '@/design';
+import { Button, Confirm, EmptyState, Screen, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { type Obstacle, takeOver } from '@/platform/tab';
@@ -52,9 +52,8 @@ export function CrashedScreen({ onRetry }: { onRetry: () => void }): ReactElemen
 export function SuspendedScreen(): ReactElement {
   const engine = useEngine();
   const [confirming, setConfirming] = useState(false);
-  const showError = (message: string): void => toast(message, 'error');
-  const check = useAction(() => engine.sync(), showError);
-  const signOut = useAction(() => engine.account.signOut(), showError);
+  const check = useAction(() => engine.sync(), toastError);
+  const signOut = useAction(() => engine.account.signOut(), toastError);
   return (
     <Screen
       title={t('Urgent Nudge')}

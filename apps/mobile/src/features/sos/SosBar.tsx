@@ -129,10 +129,7 @@ export function SosBar(): ReactElement | null {
 const styles = StyleSheet.create({
   bar: { gap: 1 },
   row: {
-    width: '100%',
-    maxWidth: size.wide,
     minHeight: size.button,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

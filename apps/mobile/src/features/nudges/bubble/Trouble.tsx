@@ -2,11 +2,10 @@ import type { NudgeView } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, radius, space, Text, useAnnouncement, useTheme } from '@/design';
+import { Button, Icon, radius, space, Text, toastError, useAnnouncement, useTheme } from '@/design';
 import { errorMessage, useAction, useEngine, useNow } from '@/engine';
 import { CallContactButton } from '@/features/sos';
 import { formatSpan, t } from '@/locale';
-import { showFailure } from './actions';
 
 interface Props {
   nudge: NudgeView;
@@ -49,13 +48,13 @@ function Note({
 
 function ResendButton({ nudge, label, urgent }: { nudge: NudgeView; label: string; urgent?: boolean }): ReactElement {
   const engine = useEngine();
-  const resend = useAction(() => engine.nudges.resend(nudge.id, { urgent: urgent ?? nudge.urgent }), showFailure);
+  const resend = useAction(() => engine.nudges.resend(nudge.id, { urgent: urgent ?? nudge.urgent }), toastError);
   return <Button label={label} size="small" style={styles.wide} onPress={resend.run} />;
 }
 
 function DiscardButton({ nudge }: { nudge: NudgeView }): ReactElement {
   const engine = useEngine();
-  const discard = useAction(() => engine.nudges.cancel(nudge.id), showFailure);
+  const discard = useAction(() => engine.nudges.cancel(nudge.id), toastError);
   return <Button label={t('Discard')} size="small" variant="quiet" style={styles.wide} onPress={discard.run} />;
 }
 

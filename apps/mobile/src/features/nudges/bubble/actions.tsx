@@ -1,12 +1,10 @@
 import type { NudgeView } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, radius, space, Text, Touchable, toast } from '@/design';
+import { Button, radius, space, Text, Touchable, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { previewOf } from '@/platform/notice-text';
-
-export const showFailure = (message: string): void => toast(message, 'error');
 
 /** A screen has many of these buttons, so each says which nudge it is for. */
 function subjectOf({ content }: NudgeView): string {
@@ -18,7 +16,7 @@ export function AcknowledgeButton({ nudge, onDone }: { nudge: NudgeView; onDone?
   const acknowledge = useAction(async () => {
     await engine.nudges.acknowledge(nudge.id);
     onDone?.();
-  }, showFailure);
+  }, toastError);
   return (
     <Button
       label={t('Acknowledge')}
@@ -34,7 +32,7 @@ export function AcknowledgeButton({ nudge, onDone }: { nudge: NudgeView; onDone?
 /** Reads as a word in the status line, with a full-size target around it. */
 export function CancelButton({ nudge }: { nudge: NudgeView }): ReactElement {
   const engine = useEngine();
-  const cancel = useAction(() => engine.nudges.cancel(nudge.id), showFailure);
+  const cancel = useAction(() => engine.nudges.cancel(nudge.id), toastError);
   return (
     <Touchable
       label={t('Cancel: {{nudge}}', { nudge: subjectOf(nudge) })}

@@ -1,8 +1,7 @@
 import type { Contact } from '@nudge/client';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar, IconButton, space, Text, useFontScale, useTheme, useWide } from '@/design';
+import { Avatar, BackButton, IconButton, space, Text, useFontScale, useTheme, useWide } from '@/design';
 import { PersonAvatar } from '@/engine';
 import { ContactMenu, RingLevelTag } from '@/features/circle';
 import { t } from '@/locale';
@@ -18,13 +17,7 @@ export function ThreadHeader({ contact, name }: { contact: Contact | null; name:
   const roomy = useWindowDimensions().width / useFontScale() >= TAG_FITS_FROM;
   return (
     <View style={[styles.header, wide && styles.besideCircle, { borderColor: colors.divider }]}>
-      {!wide && (
-        <IconButton
-          icon="back"
-          label={t('Back')}
-          onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
-        />
-      )}
+      {!wide && <BackButton />}
       {contact ? <PersonAvatar person={contact} size={AVATAR} /> : <Avatar name="" size={AVATAR} />}
       <View style={styles.titles}>
         <Text variant="heading" heading={1} userText align="start" numberOfLines={1}>

@@ -2,7 +2,7 @@ import type { IncomingSos } from '@nudge/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, space, toast } from '@/design';
+import { Button, space, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { CallContactButton } from '../calling/CallContactButton';
@@ -18,12 +18,11 @@ export function mainActionOf(sos: IncomingSos): 'respond' | 'go' | 'call' | 'dis
 
 export function Actions({ sos }: { sos: IncomingSos }): ReactElement {
   const engine = useEngine();
-  const onError = (message: string): void => toast(message, 'error');
-  const respond = useAction(() => engine.sos.respond(sos.id), onError);
+  const respond = useAction(() => engine.sos.respond(sos.id), toastError);
   const dismiss = useAction(async () => {
     router.dismissTo('/');
     await engine.sos.dismiss(sos.id);
-  }, onError);
+  }, toastError);
   const main = mainActionOf(sos);
   const contactId = sos.from.userId;
   return (

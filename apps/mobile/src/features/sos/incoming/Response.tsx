@@ -2,7 +2,7 @@ import type { IncomingSos } from '@nudge/client';
 import { MINUTE, SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Chip, Icon, space, Text, toast } from '@/design';
+import { Banner, Button, Card, Chip, Icon, space, Text, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { formatSpan, t } from '@/locale';
 import { useLasting } from '../useLasting';
@@ -14,9 +14,8 @@ export function Response({ sos }: { sos: IncomingSos }): ReactElement {
   const engine = useEngine();
   const name = sos.from.displayName;
   const stuck = useLasting(sos.responsePending, SECOND);
-  const onError = (message: string): void => toast(message, 'error');
-  const giveEta = useAction((etaMinutes: number) => engine.sos.respond(sos.id, { etaMinutes }), onError);
-  const withdraw = useAction(() => engine.sos.withdraw(sos.id), onError);
+  const giveEta = useAction((etaMinutes: number) => engine.sos.respond(sos.id, { etaMinutes }), toastError);
+  const withdraw = useAction(() => engine.sos.withdraw(sos.id), toastError);
   return (
     <>
       {stuck && (

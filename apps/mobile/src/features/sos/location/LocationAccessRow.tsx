@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, ListRow, toast } from '@/design';
+import { Button, ListRow, toastError } from '@/design';
 import { useAction, useIsInFront } from '@/engine';
 import { t } from '@/locale';
 import { reportError } from '@/platform/errors';
@@ -25,7 +25,7 @@ export function LocationAccessRow(): ReactElement {
   }, [inFront]);
   const fix = useAction(
     async () => (access === 'unasked' ? setAccess(await askForLocation()) : openLocationSettings()),
-    (message) => toast(message, 'error'),
+    toastError,
   );
   const fixable = access === 'unasked' || access === 'denied' || access === 'approximate';
   return (

@@ -1,7 +1,7 @@
 import type { OwnSos } from '@nudge/client';
 import { timings } from '@nudge/protocol';
 import type { ReactElement } from 'react';
-import { Card, Section, toast } from '@/design';
+import { Card, Section, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { askForLocation, openLocationSettings } from '@/platform/location';
@@ -12,13 +12,10 @@ import { useLasting } from '../useLasting';
 export function OwnLocation({ sos }: { sos: OwnSos }): ReactElement {
   const engine = useEngine();
   const longWait = useLasting(sos.position === null, timings.locationPing);
-  const share = useAction(
-    async () => {
-      if ((await askForLocation()) === 'denied') await openLocationSettings();
-      await engine.sos.shareLocation();
-    },
-    (message) => toast(message, 'error'),
-  );
+  const share = useAction(async () => {
+    if ((await askForLocation()) === 'denied') await openLocationSettings();
+    await engine.sos.shareLocation();
+  }, toastError);
   const action = { label: t('Share my location'), onPress: (): void => void share.run() };
   return (
     <Section plain title={t('Your location')}>

@@ -2,7 +2,7 @@ import type { OwnSos, SosRecipientView } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Section, size, space, Text, toast } from '@/design';
+import { Button, Icon, Section, size, space, Text, toastError } from '@/design';
 import { PersonAvatar, useAction, useContact, useEngine, useNow } from '@/engine';
 import { formatTimer, t } from '@/locale';
 import { CallContactButton } from '../calling/CallContactButton';
@@ -41,10 +41,7 @@ const standing = (one: SosRecipientView): number =>
 function Waiting({ sos, waiting }: { sos: OwnSos; waiting: SosRecipientView[] }): ReactElement {
   const engine = useEngine();
   const now = useNow(SECOND / 2);
-  const alertEveryone = useAction(
-    () => engine.sos.alertEveryone(),
-    (message) => toast(message, 'error'),
-  );
+  const alertEveryone = useAction(() => engine.sos.alertEveryone(), toastError);
   const title =
     sos.nextAlertAt === null ? t('Not alerted') : t('Next, in {{time}}', { time: formatTimer(sos.nextAlertAt - now) });
   return (
