@@ -14,7 +14,7 @@ function Waiting({ ringsAt, onRetry }: { ringsAt: number; onRetry: () => void })
       <Banner
         tone="warning"
         title={t('Did it ring?')}
-        message={t('If not, a real page would not ring either. Fix what is listed above, then try again.')}
+        message={t('If not, a real page would not ring either.')}
         action={{ label: t('Test again'), onPress: onRetry }}
       />
     );
@@ -30,12 +30,14 @@ function Waiting({ ringsAt, onRetry }: { ringsAt: number; onRetry: () => void })
 
 /** The server rings this device by the same path as a real page. */
 export function TestRing(): ReactElement {
-  const { account } = useEngine();
+  const engine = useEngine();
   const [ringsAt, setRingsAt] = useState<number | null>(null);
   const ringing = useEngineState((state) => state.rings.some(({ subject }) => subject === 'test'));
   const test = useAction(async () => {
     setRingsAt(null);
-    setRingsAt((await account.testPager()).ringsAt);
+    // A new push address may still be on its way to the server.
+    if (engine.getState().outboxCount > 0) await engine.sync();
+    setRingsAt((await engine.account.testPager()).ringsAt);
   });
   useEffect(() => {
     if (ringing) setRingsAt(null);
