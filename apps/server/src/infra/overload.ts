@@ -37,6 +37,15 @@ export function priorityOf(name: CallName, input: unknown): Priority {
   }
 }
 
+/** Without a stack trace, which costs more than taking the nudge would, and so would keep a node overloaded. */
+function overloaded(retryAfterMs: number): PagerError {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  const refusal = new PagerError('overloaded', { retryAfterMs });
+  Error.stackTraceLimit = stackTraceLimit;
+  return refusal;
+}
+
 /** The calls that one node has taken and not yet answered. */
 export class Load {
   calls = 0;
@@ -50,7 +59,7 @@ export class Load {
     if (this.bytes >= room.node || held >= room.client) {
       // The waits differ, so that those who were refused together do not return together.
       const retryAfterMs = room.node > ROOM.ordinary.node ? SECOND : randomInt(2 * SECOND, 6 * SECOND);
-      throw new PagerError('overloaded', { retryAfterMs });
+      throw overloaded(retryAfterMs);
     }
     this.#byClient.set(client, held + CALL_BYTES + inputBytes);
     this.bytes += CALL_BYTES + inputBytes;

@@ -136,6 +136,17 @@ create function append_events(user_ids uuid[], types text[], subject_ids uuid[],
 returns table (user_id uuid, seq bigint, type text, subject_id uuid, head bigint) language plpgsql as $$
 #variable_conflict use_column
 begin
+  -- A lone event skips the grouping, whose set-up takes longer than the writes.
+  if cardinality(user_ids) = 1 then
+    update user_states s set head = s.head + 1 where s.user_id = user_ids[1]
+    returning s.user_id, s.head, types[1], subject_ids[1], s.head into user_id, seq, type, subject_id, head;
+    if found then
+      insert into events values (append_events.user_id, append_events.seq, at, subject_ids[1], types[1]);
+      return next;
+    end if;
+    return;
+  end if;
+
   return query
   with grouped as (
     select user_id, array_agg(place order by place) as places

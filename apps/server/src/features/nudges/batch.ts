@@ -52,7 +52,7 @@ interface Result {
   queued: number;
 }
 
-const MOST_PER_BATCH = 256;
+const MOST_PER_BATCH = 1024;
 const RING = `${timings.ring} milliseconds`;
 /** Bad data, a broken constraint or a deadlock: what one item, or another node's, can cause. */
 const ITEM_FAULT = /^(22|23|40)/;
@@ -64,17 +64,20 @@ async function execute(context: Context, items: Item[], now: number): Promise<Re
   for (const [item, { caller, send, steps: own = [] }] of items.entries()) {
     const { userId, deviceId: device } = caller;
     userIds.add(userId);
-    for (const step of own) steps.push({ item, ...step, caller: userId, device, native: caller.scope === 'receipts' });
+    const native = caller.scope === 'receipts';
+    for (const { id, state } of own) steps.push({ item, id, state, caller: userId, device, native });
     if (!send) continue;
     const { id, recipientId: recipient, kind, urgent, mediaId: media, sealed } = send;
     userIds.add(recipient);
     const readers = Object.keys(sealed.keys).length;
-    sends.push({ item, id, sender: userId, device, recipient, kind, urgent, media, ...sealed, readers });
+    sends.push({ item, id, sender: userId, device, recipient, kind, urgent, media, keys: sealed.keys, readers });
   }
   const [row] = await context.nudgeDb.query<{ result: Result }>(
-    'select apply_nudge_batch($1, $2, $3, $4, $5, $6, $7) as result',
+    'select apply_nudge_batch($1, $2, $3, $4, $5, $6, $7, $8) as result',
     [
       sends.length > 0 ? JSON.stringify(sends) : null,
+      // Envelopes hold no spaces, and Postgres splits text much faster than it reads JSON.
+      items.map(({ send }) => send?.sealed.envelope).join(' '),
       steps.length > 0 ? JSON.stringify(steps) : null,
       `{${[...userIds].join()}}`,
       `{${steps.map((step) => step.id).join()}}`,

@@ -6,17 +6,17 @@ import type { WebSocket } from 'ws';
 const MOST_UNREAD_BYTES = 1024 * 1024;
 const GOING_AWAY = 1001;
 
-const corked = new Set<Duplex>();
+const waiting: Outlet[] = [];
 
-function uncorkAll(): void {
-  for (const stream of corked) stream.uncork();
-  corked.clear();
+function flushAll(): void {
+  for (const outlet of waiting.splice(0)) outlet.flush();
 }
 
 /** The sending side of a socket. */
 export class Outlet {
   readonly socket: WebSocket;
   readonly #stream: Duplex;
+  #queued: ServerFrame[] | null = null;
   #pageBytes = 0;
 
   constructor(socket: WebSocket, stream: Duplex) {
@@ -28,25 +28,33 @@ export class Outlet {
     return this.socket.readyState === this.socket.OPEN;
   }
 
-  /**
-   * The frames of one turn of the event loop leave in one write, after the next batch has gone to the database.
-   * A device that has stopped reading is dropped.
-   */
+  /** The frames of one turn of the event loop are encoded and written together, after the next batch has gone to the database. */
   send(frame: ServerFrame): void {
-    if (!corked.has(this.#stream)) {
-      if (this.socket.bufferedAmount > MOST_UNREAD_BYTES + this.#pageBytes) {
-        this.socket.terminate();
-        return;
-      }
-      if (corked.size === 0) setImmediate(uncorkAll);
-      corked.add(this.#stream);
-      this.#stream.cork();
+    if (this.#queued) {
+      this.#queued.push(frame);
+      return;
     }
-    this.socket.send(JSON.stringify(frame));
+    this.#queued = [frame];
+    if (waiting.push(this) === 1) setImmediate(flushAll);
+  }
+
+  /** A device that has stopped reading is dropped. */
+  flush(): void {
+    const frames = this.#queued;
+    this.#queued = null;
+    if (!frames || !this.isOpen) return;
+    if (this.socket.bufferedAmount > MOST_UNREAD_BYTES + this.#pageBytes) {
+      this.socket.terminate();
+      return;
+    }
+    this.#stream.cork();
+    for (const frame of frames) this.socket.send(JSON.stringify(frame));
+    this.#stream.uncork();
   }
 
   /** Resolves once the frame has left, so a slow reader is given one page at a time. */
   async sendAndWait(frame: ServerFrame): Promise<void> {
+    this.flush();
     const text = JSON.stringify(frame);
     this.#pageBytes = Buffer.byteLength(text);
     await new Promise((resolve) => this.socket.send(text, resolve));
@@ -55,6 +63,7 @@ export class Outlet {
 
   sayBye(refusal: PagerError): void {
     this.send({ op: 'bye', error: refusal.body });
+    this.flush();
     this.socket.close(GOING_AWAY);
   }
 }
