@@ -53,9 +53,16 @@ async function openCore(ports: Ports, options: EngineOptions, onPush: Inbox['pus
   return { ...parts, link };
 }
 
+/** Timers stand still in a sleep, and one that was set by a wrong time is off. */
+function followTime({ ringer, sos }: Workers, state: State): void {
+  ringer.follow();
+  sos.reschedule();
+  state.reschedule();
+}
+
 /** Makes every part follow the store, which is the truth: a killed app resumes its ring, its outbox and its SOS. */
 function followStore(
-  { cache, link, session, tasks }: Core,
+  { cache, link, session, tasks, time }: Core,
   workers: Workers,
   state: State,
   announcer: Announcer,
@@ -77,6 +84,7 @@ function followStore(
   );
   for (const { changes } of [link, outbox, session]) changes.add(() => state.publish({ nudgesChanged: true }));
   for (const { changes } of [ringer, sos, media]) changes.add(() => state.publish());
+  time.jumps.add(() => tasks.guard(() => followTime(workers, state)));
   session.changes.add(() => outbox.retryNow());
   link.recoveries.add(() => outbox.retryNow());
 }
@@ -147,9 +155,8 @@ export async function openEngine(ports: Ports, options: EngineOptions): Promise<
       return wasReached;
     },
     wake() {
-      workers.ringer.follow();
-      workers.sos.retry();
-      state.publish({ nudgesChanged: true });
+      followTime(workers, state);
+      workers.sos.tryLocationAgain();
       announcer.announce();
       link.check();
       outbox.retryNow();

@@ -9,6 +9,8 @@ create table check_ins (
   due_at timestamptz not null,
   daily jsonb,
   warned_at timestamptz,
+  -- When the person asked for the extension that gave the present deadline, if one did.
+  extended_at timestamptz,
   round int not null default 0,
   -- The warning, and after it the deadline.
   wake_at timestamptz not null,

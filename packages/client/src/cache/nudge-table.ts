@@ -56,8 +56,10 @@ export class NudgeReader {
     return this.select(`where rowid in (${rowIds}) order by position, rowid`, [JSON.stringify(contactIds), limitEach]);
   }
 
-  unseen(contactId: string): Promise<StoredNudge[]> {
-    return this.select('indexed by nudges_unseen where unseen and contact_id = ?', [contactId]);
+  /** Newest first. */
+  async unseenIds(contactId: string): Promise<string[]> {
+    const query = 'select id from nudges indexed by nudges_unseen where unseen and contact_id = ? order by rowid desc';
+    return (await this.sql(query, [contactId])).map(({ id }) => String(id));
   }
 
   unalerted(): Promise<StoredNudge[]> {

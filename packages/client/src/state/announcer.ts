@@ -1,8 +1,9 @@
 import type { Commit } from '../cache/cache.ts';
+import type { Documents } from '../cache/documents.ts';
 import type { StoredNudge } from '../cache/records.ts';
 import type { Core } from '../core.ts';
 import { findPerson } from '../features/circle/circle.ts';
-import { recordReceipts } from '../features/nudges/changes.ts';
+import { recordInSlices } from '../features/nudges/changes.ts';
 import { confirmSos } from '../features/sos/incoming.ts';
 import { Listeners } from '../tasks.ts';
 import type { Happening, Notice } from '../views.ts';
@@ -10,6 +11,9 @@ import { describe, isForPeople, isHappening, isNotice } from './happenings.ts';
 import type { State } from './state.ts';
 
 const MOST_HELD_NOTICES = 20;
+
+const hasUnconfirmedSos = ({ incomingSos }: Documents): boolean =>
+  Object.values(incomingSos).some(({ phase, confirmed }) => phase === 'active' && !confirmed);
 
 /** Tells the person, and only then tells the server that something was delivered. */
 export class Announcer {
@@ -54,32 +58,38 @@ export class Announcer {
   }
 
   #hasUndelivered(): boolean {
-    const { tallies, incomingSos } = this.#core.cache.docs;
-    const hasNudges = Object.values(tallies).some(({ unalerted }) => unalerted > 0);
-    return hasNudges || Object.values(incomingSos).some(({ phase, confirmed }) => phase === 'active' && !confirmed);
+    const { docs } = this.#core.cache;
+    return Object.values(docs.tallies).some(({ unalerted }) => unalerted > 0) || hasUnconfirmedSos(docs);
   }
 
   /** The notice is given before the commit: after a crash between the two it comes again, rather than never. */
-  #deliver(): Promise<void> {
-    const { cache, ports, tasks } = this.#core;
-    return cache.writeOrHold(async (change) => {
-      const nudges = await change.nudges.unalerted();
-      const bySender = new Map<string, StoredNudge[]>();
-      for (const nudge of nudges.filter(({ id }) => !change.docs.rings[id])) {
-        const fromSender = bySender.get(nudge.contactId) ?? [];
-        fromSender.push(nudge);
-        bySender.set(nudge.contactId, fromSender);
-      }
-      for (const [senderId, fromSender] of bySender) {
-        const from = findPerson(change.docs, senderId);
-        const newest = fromSender.at(-1);
-        if (!from || !newest) continue;
-        const missed = fromSender.some(({ status }) => status?.rings);
-        const nudge = this.#state.nudgeViewer()(newest);
-        tasks.guard(() => ports.alerts.notify({ type: 'nudge', from, nudge, count: fromSender.length, missed }));
-      }
-      recordReceipts(change, nudges, 'delivered');
-      for (const sosId of Object.keys(change.docs.incomingSos)) confirmSos(change, sosId);
+  async #deliver(): Promise<void> {
+    const { cache } = this.#core;
+    if (hasUnconfirmedSos(cache.docs)) {
+      await cache.writeOrHold((change) => {
+        for (const sosId of Object.keys(change.docs.incomingSos)) confirmSos(change, sosId);
+      });
+    }
+    const nudgeIds = await cache.read(async (table) => {
+      const nudges = await table.unalerted();
+      this.#notifyOf(nudges.filter(({ id }) => !cache.docs.rings[id]));
+      return nudges.map(({ id }) => id);
     });
+    await recordInSlices(cache, nudgeIds.reverse(), 'delivered');
+  }
+
+  /** One notice for each sender. */
+  #notifyOf(nudges: readonly StoredNudge[]): void {
+    const { cache, ports, tasks } = this.#core;
+    const bySender = new Map<string, { newest: StoredNudge; count: number; missed: boolean }>();
+    for (const newest of nudges) {
+      const { count = 0, missed = false } = bySender.get(newest.contactId) ?? {};
+      bySender.set(newest.contactId, { newest, count: count + 1, missed: missed || Boolean(newest.status?.rings) });
+    }
+    for (const [senderId, { newest, ...summary }] of bySender) {
+      const from = findPerson(cache.docs, senderId);
+      const nudge = this.#state.nudgeViewer()(newest);
+      if (from) tasks.guard(() => ports.alerts.notify({ type: 'nudge', from, nudge, ...summary }));
+    }
   }
 }

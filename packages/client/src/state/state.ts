@@ -54,6 +54,13 @@ export class State {
     if (this.current !== before) tasks.guard(() => this.changes.emit());
   }
 
+  /** Has every view read again, which notes anew when it will next change. */
+  reschedule(): void {
+    this.#nextChangeAt = Number.POSITIVE_INFINITY;
+    this.#passing.clear();
+    this.publish({ nudgesChanged: true });
+  }
+
   #isStalled(lane: Lane): boolean {
     return this.#core.link.status === 'offline' || this.#workers.outbox.isStalled(lane);
   }
@@ -63,10 +70,7 @@ export class State {
     const hasPassed = (time: number): boolean => {
       if (time > now && time < this.#nextChangeAt) {
         this.#nextChangeAt = time;
-        this.#passing.set(time - now, () => {
-          this.#nextChangeAt = Number.POSITIVE_INFINITY;
-          this.publish({ nudgesChanged: true });
-        });
+        this.#passing.set(time - now, () => this.reschedule());
       }
       return time <= now;
     };

@@ -30,6 +30,7 @@ const SOCKET_CALLS = new Set<CallName>([
   'respond_sos',
 ]);
 const SOCKET_PATIENCE = 2 * SECOND;
+const CATCH_UP_DELAY = 5 * SECOND;
 const RECONNECT_DELAYS = [0.5, 1, 2, 3, 3, 3, 3, 3, 3, 3, 5, 5, 5, 5, 5, 5, 10].map((seconds) => seconds * SECOND);
 
 export interface Inbox {
@@ -56,12 +57,14 @@ export class Link {
   readonly #inbox: Inbox;
   readonly #reconnect: Alarm;
   readonly #poll: Alarm;
+  readonly #catchUp: Alarm;
 
   constructor(parts: Parts, inbox: Inbox) {
     this.#parts = parts;
     this.#inbox = inbox;
     this.#reconnect = new Alarm(parts.tasks);
     this.#poll = new Alarm(parts.tasks);
+    this.#catchUp = new Alarm(parts.tasks);
     parts.tasks.onClose(() => this.#socket?.close());
     parts.session.changes.add(() => this.#restart());
   }
@@ -198,6 +201,18 @@ export class Link {
     this.#parts.tasks.run(() => this.pull());
   }
 
+  /** An open socket sends nothing twice and stops the polling, so what could not be stored has to be fetched. */
+  #readOrRetry(read: () => Promise<void>): void {
+    const { tasks, session } = this.#parts;
+    tasks.run(() =>
+      read().catch((error: unknown) => {
+        if (session.identity && !this.#catchUp.isSet)
+          this.#catchUp.set(CATCH_UP_DELAY, () => this.#readOrRetry(() => this.pull()));
+        throw error;
+      }),
+    );
+  }
+
   #receive(
     frame: Exclude<ServerFrame, { op: 'reply' }>,
     join: { deviceId: string; token: string; cursor: Cursor | null },
@@ -206,7 +221,7 @@ export class Link {
     switch (frame.op) {
       case 'page':
         time.atLeast(frame.page.now);
-        tasks.run(async () => {
+        this.#readOrRetry(async () => {
           if (!(await this.#inbox.page(frame.page, join.deviceId, join.cursor))) await this.pull();
         });
         this.#failedOpens = 0;

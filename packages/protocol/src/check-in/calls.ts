@@ -24,11 +24,12 @@ export const checkInCalls = {
   },
   answer_check_in: {
     summary:
-      '`ok` ends the timer or moves a daily one to its next day, `extend` moves the deadline, and `stop` ends any timer. `ok` and `extend` count only while the deadline is still `dueAt`, so a repeat changes nothing.',
+      '`ok` ends the timer or moves a daily one to its next day, `extend` moves the deadline, and `stop` ends any timer. `ok` and `extend` count only while the deadline is still `dueAt`, or if they were given after the extension that moved it, so a repeat changes nothing.',
     auth: 'device',
     input: z.object({
       checkInId: id,
       dueAt: timestamp,
+      answeredAt: timestamp.optional(),
       answer: z.discriminatedUnion('type', [
         z.object({ type: z.literal('ok') }),
         z.object({ type: z.literal('stop') }),

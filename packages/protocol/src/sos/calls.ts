@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from '../limits.ts';
 import { envelopeText, sealedForCircle, sealedForPair } from '../sealing/schemas.ts';
 import { type Call, id, nothing, timestamp } from '../wire.ts';
 
@@ -10,7 +11,10 @@ export const sosCalls = {
     summary:
       'Starts an SOS, replacing any active one. It is never rate-limited or refused for its device list. A repeated or already resolved id changes nothing.',
     auth: 'device',
-    input: update,
+    input: update.extend({
+      /** Contacts whose block, removal or leaving out has not reached the server yet. They are left out now. */
+      leftOut: z.array(id).max(limits.contactsPerUser).optional(),
+    }),
     output: nothing,
     errors: ['conflict'],
   },

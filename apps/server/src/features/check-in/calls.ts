@@ -1,4 +1,4 @@
-import { type CallInput, fromTimestamp, HOUR, PagerError, timings } from '@nudge/protocol';
+import { type CallInput, fromOptionalTimestamp, fromTimestamp, HOUR, PagerError, timings } from '@nudge/protocol';
 import type { Handler } from '../../feature.ts';
 import { transact } from '../../infra/db/transaction.ts';
 import type { RateLimit } from '../../infra/rate-limits.ts';
@@ -55,13 +55,21 @@ function deadlineAfter(timer: Timer, answer: CallInput<'answer_check_in'>['answe
   return answer.type === 'ok' && timer.daily ? afterCheckIn(timer.daily, dueAt, now) : null;
 }
 
+/** A device that has not heard of an extension names the deadline before it. The person's latest answer stands. */
+function counts({ dueAt, answeredAt, answer }: CallInput<'answer_check_in'>, timer: Timer): boolean {
+  if (answer.type === 'stop' || fromTimestamp(timer.dueAt) === fromTimestamp(dueAt)) return true;
+  if (!answeredAt || !timer.extendedAt || fromTimestamp(answeredAt) <= fromTimestamp(timer.extendedAt)) return false;
+  return answer.type === 'ok' || fromTimestamp(answer.until) > fromTimestamp(timer.dueAt);
+}
+
 export const answer: Handler<'answer_check_in'> = async ({ context, caller, input }) => {
   // A check-in that waited behind other work could cost a false alarm.
   await transact(context, { caller, sos: true }, async (tx) => {
     const [timer] = await readTimers(tx, [caller.userId]);
-    if (timer?.id !== input.checkInId) return;
-    if (input.answer.type !== 'stop' && fromTimestamp(timer.dueAt) !== fromTimestamp(input.dueAt)) return;
-    await moveDeadline(tx, timer, deadlineAfter(timer, input.answer, tx.now));
+    if (timer?.id !== input.checkInId || !counts(input, timer)) return;
+    const answeredAt = Math.min(fromOptionalTimestamp(input.answeredAt ?? null) ?? tx.now, tx.now);
+    const extendedAt = input.answer.type === 'extend' ? answeredAt : undefined;
+    await moveDeadline(tx, timer, deadlineAfter(timer, input.answer, tx.now), extendedAt);
   });
   return {};
 };

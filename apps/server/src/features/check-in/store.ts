@@ -10,6 +10,7 @@ export interface Timer {
   dueAt: string;
   daily: DailyTime | null;
   warnedAt: string | null;
+  extendedAt: string | null;
   wakeAt: string;
   round: number;
   sealed: Sealed;
@@ -17,7 +18,8 @@ export interface Timer {
 
 export function readTimers(db: Queryable, userIds: readonly string[]): Promise<Timer[]> {
   return db.query<Timer>(
-    `select user_id as "userId", id, due_at as "dueAt", daily, warned_at as "warnedAt", wake_at as "wakeAt", round, sealed
+    `select user_id as "userId", id, due_at as "dueAt", daily, warned_at as "warnedAt", wake_at as "wakeAt", round, sealed,
+       extended_at as "extendedAt"
      from check_ins where user_id = any($1)`,
     [userIds],
   );
@@ -55,14 +57,23 @@ export async function warn(tx: Transaction, timers: readonly Timer[]): Promise<v
 }
 
 /** Gives a timer a new deadline, or ends it with null. Either stops its warning. */
-export async function moveDeadline(tx: Transaction, timer: Timer, dueAt: number | null): Promise<void> {
+export async function moveDeadline(
+  tx: Transaction,
+  timer: Timer,
+  dueAt: number | null,
+  extendedAt?: number,
+): Promise<void> {
   if (dueAt === null) await tx.query('delete from check_ins where user_id = $1', [timer.userId]);
   else {
-    await tx.query('update check_ins set due_at = $2, wake_at = $3, warned_at = null where user_id = $1', [
-      timer.userId,
-      new Date(dueAt),
-      new Date(warningTime(dueAt, tx.now)),
-    ]);
+    await tx.query(
+      'update check_ins set due_at = $2, wake_at = $3, warned_at = null, extended_at = $4 where user_id = $1',
+      [
+        timer.userId,
+        new Date(dueAt),
+        new Date(warningTime(dueAt, tx.now)),
+        extendedAt === undefined ? null : new Date(extendedAt),
+      ],
+    );
   }
   announce(tx, timer.userId);
   if (timer.warnedAt !== null) tx.push(pushOf('stop', timer, tx.now));

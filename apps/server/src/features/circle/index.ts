@@ -7,7 +7,7 @@ import { readConnections } from './views.ts';
 
 export { blockContact, removeContact } from './contacts.ts';
 export { withdrawRequest } from './requests.ts';
-export { acquaintanceIds, announceToContacts, contactIds, watcherIds, withContacts } from './store.ts';
+export { acquaintanceIds, announceToContacts, contactIds, leaveOutOfSos, watcherIds, withContacts } from './store.ts';
 export { deviceKeysOf, readRingLevel } from './views.ts';
 
 const changed = (connection: Connection): SyncEvent => ({ type: 'connection.changed', connection });

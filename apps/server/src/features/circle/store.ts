@@ -36,6 +36,16 @@ export async function moveSide(
   tx.emit(ownerId, 'connection.changed', otherId);
 }
 
+export async function leaveOutOfSos(tx: Transaction, ownerId: string, otherIds: readonly string[]): Promise<void> {
+  if (otherIds.length === 0) return;
+  const rows = await tx.query<{ other_id: string }>(
+    `update connections set in_sos = false, is_emergency = false
+     where owner_id = $1 and other_id = any($2) and state = 'accepted' and in_sos returning other_id`,
+    [ownerId, otherIds],
+  );
+  for (const row of rows) tx.emit(ownerId, 'connection.changed', row.other_id);
+}
+
 async function othersIn(db: Queryable, ownerIds: string[], states: State[]): Promise<string[]> {
   const rows = await db.query<{ other_id: string }>(
     'select other_id from connections where owner_id = any($1) and state = any($2)',

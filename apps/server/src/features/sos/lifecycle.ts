@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FINAL_ROUND, limits, PagerError, type Sealed, type SosUpdate } from '@nudge/protocol';
 import type { Transaction } from '../../infra/db/transaction.ts';
 import { noticePush } from '../../infra/push/queue.ts';
+import { leaveOutOfSos } from '../circle/index.ts';
 import { announceToRecipients, escalate } from './escalation.ts';
 import { type Round, sosPush } from './pushes.ts';
 
@@ -83,7 +84,7 @@ async function carryOver(tx: Transaction, fromId: string, toId: string): Promise
   await announceToRecipients(tx, [toId]);
 }
 
-export async function startSos(tx: Transaction, start: Start): Promise<void> {
+export async function startSos(tx: Transaction, start: Start, leftOut: readonly string[]): Promise<void> {
   const { sosId, senderId } = start;
   const rows = await tx.query<{ id: string; senderId: string }>(
     `select id, sender_id as "senderId" from sos_events where id = $1 or (sender_id = $2 and state = 'active')`,
@@ -92,6 +93,7 @@ export async function startSos(tx: Transaction, start: Start): Promise<void> {
   if (rows.some((sos) => sos.senderId !== senderId)) throw new PagerError('conflict');
   if (rows.some((sos) => sos.id === sosId)) return;
 
+  await leaveOutOfSos(tx, senderId, leftOut);
   const [replaced] = rows;
   if (replaced) await endSos(tx, replaced, null);
   await insert(tx, start);

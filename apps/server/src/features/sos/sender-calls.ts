@@ -12,10 +12,11 @@ const withCircle = (caller: Caller): Scope => ({
   lock: (db) => withContacts(db, [caller.userId]),
 });
 
-export const start: Handler<'start_sos'> = async ({ context, caller, input: { sosId, sealed, writtenAt } }) => {
+export const start: Handler<'start_sos'> = async ({ context, caller, input }) => {
+  const { sosId, sealed, writtenAt, leftOut = [] } = input;
   await transact(context, withCircle(caller), async (tx) => {
     const update = { ...sealed, type: 'sos', writtenAt: fromTimestamp(writtenAt) } as const;
-    await startSos(tx, { sosId, senderId: caller.userId, checkInId: null, update });
+    await startSos(tx, { sosId, senderId: caller.userId, checkInId: null, update }, leftOut);
   });
   return {};
 };

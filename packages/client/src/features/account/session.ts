@@ -114,7 +114,9 @@ export class Session {
   }
 
   async token(): Promise<string> {
-    const held = this.#unsavedGrant ?? this.#parts.cache.docs.session;
+    const stored = this.#parts.cache.docs.session;
+    // Another process on this store may have signed in to another account or server.
+    const held = this.#unsavedGrant ?? (stored?.deviceId === this.identity?.deviceId ? stored : null);
     const isFresh = held && held.accessToken !== this.#refusedToken && held.expiresAt > this.#parts.time.now() + MINUTE;
     return (isFresh && held.accessToken) || this.#refresh();
   }
@@ -140,10 +142,11 @@ export class Session {
     if (!isPagerError(error, 'unauthorized', 'device_unknown', 'suspended')) return;
     if (token) this.#refusedToken = token;
     if (error.code === 'unauthorized') return;
+    const { deviceId } = this.identity ?? {};
     const standing = error.code === 'suspended' ? 'suspended' : 'needs_sign_in';
     if (this.#parts.cache.docs.session?.standing === standing) return;
     await this.#parts.cache.write(({ docs, journal }) => {
-      if (!docs.session || docs.session.standing === standing) return;
+      if (!docs.session || docs.session.deviceId !== deviceId || docs.session.standing === standing) return;
       docs.session = { ...docs.session, standing, accessToken: null };
       journal.push({ type: 'signed_out' });
     });

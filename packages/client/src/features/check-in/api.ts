@@ -21,7 +21,12 @@ export function checkInApi(core: Core): CheckInApi {
     cache.write((change) => {
       const { checkIn } = change.docs;
       if (!checkIn) throw new PagerError('not_found', { message: 'No check-in timer is running.' });
-      const input = { checkInId: checkIn.id, dueAt: toTimestamp(checkIn.dueAt), answer: answerFor(checkIn.dueAt) };
+      const input = {
+        checkInId: checkIn.id,
+        dueAt: toTimestamp(checkIn.dueAt),
+        answeredAt: toTimestamp(change.now),
+        answer: answerFor(checkIn.dueAt),
+      };
       // Only one answer counts for a deadline, so the newest takes the place of any that is still waiting.
       dequeue(change, (job) => job.type === 'call' && job.name === 'answer_check_in');
       enqueueCall(change, 'answer_check_in', input);

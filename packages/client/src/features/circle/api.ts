@@ -1,4 +1,4 @@
-import { PagerError, parseInput, safetyNumber, typedPagerId } from '@nudge/protocol';
+import { PagerError, parseInput, safetyNumber, typedPagerId, withImpliedChanges } from '@nudge/protocol';
 import type { CircleApi } from '../../api.ts';
 import { type Core, newId } from '../../core.ts';
 import { enqueueCall, queueCall } from '../../outbox/calls.ts';
@@ -26,7 +26,7 @@ export function circleApi(core: Core): CircleApi {
     cancelRequest: (userId) => queueCall(core, 'cancel_request', { userId }),
     async update(userId, changes) {
       if (!contactOf(cache.docs, userId)) throw new PagerError('not_connected');
-      await queueCall(core, 'update_contact', { ...changes, userId });
+      await queueCall(core, 'update_contact', { ...withImpliedChanges(changes), userId });
     },
     remove: (userId) => endConnection('remove_contact', userId),
     block: (userId) => endConnection('block_user', userId),

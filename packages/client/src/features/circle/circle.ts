@@ -76,6 +76,14 @@ export function findPerson(docs: Documents, userId: string): Person | null {
 
 export const ownDevices = (docs: Documents): DeviceKeys[] => docs.account?.devices ?? [];
 
+/** Those whom the server would still alert, because a queued change that leaves them out has not reached it. */
+export function leftOutInQueue(docs: Documents): string[] {
+  return Object.values(docs.connections)
+    .filter(isContact)
+    .filter(({ connection: { userId, entry } }) => entry.inSos && !contactOf(docs, userId)?.connection.entry.inSos)
+    .map(({ connection }) => connection.userId);
+}
+
 /** Who may read an SOS or a check-in: your own devices, and those of everyone not left out or alerted already. */
 export function sosReaders(docs: Documents): DeviceKeys[] {
   const alerted = new Set(docs.ownSos?.recipients.flatMap(({ userId, alertedAt }) => (alertedAt ? userId : [])));

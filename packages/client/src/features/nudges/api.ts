@@ -1,4 +1,4 @@
-import { fromOptionalTimestamp, PagerError, type ReceiptState } from '@nudge/protocol';
+import { fromOptionalTimestamp, PagerError } from '@nudge/protocol';
 import type { Draft, NudgesApi } from '../../api.ts';
 import type { Change } from '../../cache/cache.ts';
 import type { NudgeReader } from '../../cache/nudge-table.ts';
@@ -8,7 +8,7 @@ import { enqueue } from '../../outbox/jobs.ts';
 import type { NudgeView, WaitingGroup } from '../../views.ts';
 import { contactOf, contactsOf } from '../circle/circle.ts';
 import type { Media } from '../media/media.ts';
-import { discardNudge, enqueueSending, recordReceipts, saveNudge, stopSending } from './changes.ts';
+import { discardNudge, enqueueSending, recordInSlices, recordReceipts, saveNudge, stopSending } from './changes.ts';
 import { bodyOf } from './drafts.ts';
 import { allows } from './machine.ts';
 import type { NudgeViewer } from './view.ts';
@@ -75,8 +75,17 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
     return id;
   }
 
-  const record = (nudgeIds: readonly string[], state: ReceiptState): Promise<void> =>
-    cache.write(async (change) => recordReceipts(change, await change.nudges.byIds(nudgeIds), state));
+  /** The screen asks again after every slice, and must not start the backlog over each time. */
+  const beingMarked = new Set<string>();
+
+  async function markThreadSeen(contactId: string): Promise<void> {
+    if (!cache.docs.tallies[contactId]?.unseen) return;
+    const ids = (await cache.read((nudges) => nudges.unseenIds(contactId))).filter((id) => !beingMarked.has(id));
+    for (const id of ids) beingMarked.add(id);
+    await recordInSlices(cache, ids, 'seen').finally(() => {
+      for (const id of ids) beingMarked.delete(id);
+    });
+  }
 
   return {
     send: (contactId, draft, options) => send(contactId, draft, options?.urgent ?? false),
@@ -99,12 +108,9 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
         if (nudge?.direction !== 'received') throw new PagerError('not_found');
         recordReceipts(change, [nudge], 'acknowledged');
       }),
-    async markThreadSeen(contactId) {
-      if (!cache.docs.tallies[contactId]?.unseen) return;
-      await cache.write(async (change) => recordReceipts(change, await change.nudges.unseen(contactId), 'seen'));
-    },
-    markSeen: (nudgeId) => record([nudgeId], 'seen'),
-    markDelivered: (nudgeIds) => record(nudgeIds, 'delivered'),
+    markThreadSeen,
+    markSeen: (nudgeId) => recordInSlices(cache, [nudgeId], 'seen'),
+    markDelivered: (nudgeIds) => recordInSlices(cache, nudgeIds, 'delivered'),
     unalerted: async () =>
       (await views((nudges) => nudges.unalerted())).filter(({ contactId }) => contactOf(cache.docs, contactId)),
     get: async (nudgeId) => (await views((nudges) => nudges.byIds([nudgeId])))[0] ?? null,

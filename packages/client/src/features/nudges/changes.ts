@@ -7,12 +7,14 @@ import {
   type StatusTimes,
   withReceipt,
 } from '@nudge/protocol';
-import type { Change } from '../../cache/cache.ts';
+import type { Cache, Change } from '../../cache/cache.ts';
 import { isUnseen } from '../../cache/nudge-table.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import { dequeue, enqueue } from '../../outbox/jobs.ts';
 import { stopRing } from '../ringing/rings.ts';
 import { allows } from './machine.ts';
+
+const NUDGES_PER_COMMIT = 200;
 
 export const mediaIdOf = ({ content }: StoredNudge): string | null => ('mediaId' in content ? content.mediaId : null);
 
@@ -52,6 +54,14 @@ export function recordReceipts(change: Change, nudges: readonly StoredNudge[], s
     saveNudge(change, { ...nudge, status, alerted: true, viewed: nudge.viewed || state !== 'delivered' });
   }
   enqueueReceipts(change, state, reported);
+}
+
+/** Each slice is a commit of its own, so that a new ring waits for one of them and not for the whole backlog. */
+export async function recordInSlices(cache: Cache, nudgeIds: readonly string[], state: ReceiptState): Promise<void> {
+  for (let from = 0; from < nudgeIds.length; from += NUDGES_PER_COMMIT) {
+    const slice = nudgeIds.slice(from, from + NUDGES_PER_COMMIT);
+    await cache.write(async (change) => recordReceipts(change, await change.nudges.byIds(slice), state));
+  }
 }
 
 export function enqueueSending(change: Change, nudge: StoredNudge): void {

@@ -22,7 +22,7 @@ export function ringingApi({ cache, link, session, tasks, time }: Core): Ringing
     async handlePush({ subject, alert, id, round, to, deadline }) {
       if (to !== session.identity?.userId) return;
       if (subject !== 'test') return alert === 'normal' ? pullQuietly() : pull();
-      if (alert === 'stop' || heardTests.has(id) || deadline <= time.now()) return;
+      if (alert === 'stop' || heardTests.has(id) || deadline <= time.earliest()) return;
       heardTests.add(id);
       await cache.write((change) =>
         startRing(change, { subject, id, round, sound: 'urgent', fromId: null, content: null, endsAt: deadline }),

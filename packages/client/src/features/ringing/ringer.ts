@@ -35,7 +35,7 @@ export class Ringer {
     const rings = Object.values(cache.docs.rings);
     if (rings.length === 0 && this.#actor.getSnapshot().matches('quiet')) return;
     const remainingMs = Object.fromEntries(
-      rings.map((ring) => [keyOf(ring), Math.min(ring.endsAt - time.now(), timings.ring)]),
+      rings.map((ring) => [keyOf(ring), Math.min(ring.endsAt - time.earliest(), timings.ring)]),
     );
     this.#actor.send({ type: 'stored', remainingMs });
     // Another command on the same store may acknowledge, and no event tells a device of its own receipts.

@@ -31,14 +31,14 @@ export function sosApi(core: Core, runner: SosRunner): SosApi {
       const message = parseInput(typedSosMessage, typed);
       const id = newId(core);
       await commit((change) => beginSos(change, id, message));
-      if (runner.isLocationUnavailable) runner.retry();
+      runner.tryLocationAgain();
       return id;
     },
     async shareLocation() {
       await commit(({ docs }) => {
         if (docs.ownSos && !docs.ownSos.resolving) docs.ownSos = { ...docs.ownSos, sharing: true };
       });
-      runner.retry();
+      runner.tryLocationAgain();
     },
     alertEveryone: () =>
       commit((change) => {

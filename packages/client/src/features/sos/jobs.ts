@@ -3,7 +3,7 @@ import type { Change } from '../../cache/cache.ts';
 import type { Core } from '../../core.ts';
 import type { Handlers } from '../../outbox/jobs.ts';
 import { ownAddress } from '../../sealing/sealer.ts';
-import { contactOf, ownDevices, sosReaders } from '../circle/circle.ts';
+import { contactOf, leftOutInQueue, ownDevices, sosReaders } from '../circle/circle.ts';
 import { resealIfNeeded } from './own.ts';
 
 type Update = CallInput<'update_sos'>;
@@ -39,7 +39,7 @@ export function sosHandlers({
       async run({ sosId }) {
         const update = sealUpdate(sosId);
         if (!update) return undefined;
-        await link.call('start_sos', update);
+        await link.call('start_sos', { ...update, leftOut: leftOutInQueue(cache.docs) });
         if (!cache.docs.ownSos?.server) await link.pull();
         return (change) => {
           // Caught up, and still no word of it: the server had it as ended.

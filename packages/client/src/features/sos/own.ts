@@ -81,13 +81,8 @@ function applyActive(page: PageContext, sos: SentSos): void {
     if (!own.replaces.includes(id)) change.docs.ownSos = { ...own, replaces: [...own.replaces, id] };
     return;
   }
-  const base = known ?? {
-    ...UNSENT,
-    id,
-    message: null,
-    sharing: own?.sharing ?? false,
-    position: own?.position ?? null,
-  };
+  // Another device or a check-in started it, so this one, which may have been left at home, adds no position.
+  const base = known ?? { ...UNSENT, id, message: null, sharing: false };
   const source = { id, checkInId, senderId: sealer.userId, senderDevices: ownDevices(change.docs) };
   change.docs.ownSos = {
     ...base,

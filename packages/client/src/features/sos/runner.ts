@@ -58,11 +58,15 @@ export class SosRunner {
     this.#actor.send({ type: 'stored', ...facts });
   }
 
-  /** Permission may have been given since, and reminders and erasure may have fallen behind. */
-  retry(): void {
+  /** Sets the reminders and the erasure afresh, by the present time. */
+  reschedule(): void {
     this.#facts = null;
     this.#erasesAt = Number.POSITIVE_INFINITY;
     this.follow();
+  }
+
+  /** Permission may have been given since. */
+  tryLocationAgain(): void {
     this.#actor.send({ type: 'tryLocationAgain' });
   }
 

@@ -3,6 +3,7 @@ import type { Core } from '../../core.ts';
 import type { Cancel, Fix } from '../../ports.ts';
 import { Alarm } from '../../tasks.ts';
 import { enqueueUpdate } from './own.ts';
+import { isMisdated } from './updates.ts';
 
 /** A phone's fixes come a little early or late, and its timers may be suspended, so one that is nearly due goes. */
 const EARLY_ENOUGH = SECOND;
@@ -25,7 +26,9 @@ export function trackLocation({ cache, ports, tasks }: Core, onUnavailable: () =
     const save = cache.writeOrHold((change) => {
       const own = change.docs.ownSos;
       const takenAt = Math.round(change.now - (clock.monotonicTime() - takenAtMonotonic));
-      if (!own?.sharing || (own.position && own.position.takenAt >= takenAt)) return;
+      // A position from the future was dated before the server had told the time, and outranks nothing.
+      const isOutranked = own?.position && own.position.takenAt >= takenAt && !isMisdated(own.position, change.now);
+      if (!own?.sharing || isOutranked) return;
       change.docs.ownSos = { ...own, position: { ...fix, takenAt } };
       enqueueUpdate(change, own.id);
     });
