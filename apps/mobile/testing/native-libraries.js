@@ -89,7 +89,11 @@ jest.mock('expo-notifications', () => {
     setNotificationHandler() {},
     registerTaskAsync: async () => {},
     scheduleNotificationAsync: async (request) => mockPhone.scheduled.push(request),
-    cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.splice(0),
+    getAllScheduledNotificationsAsync: async () => [...mockPhone.scheduled],
+    async cancelScheduledNotificationAsync(id) {
+      const index = mockPhone.scheduled.findIndex(({ identifier }) => identifier === id);
+      if (index >= 0) mockPhone.scheduled.splice(index, 1);
+    },
   };
 });
 jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => mockPhone.tasks.set(name, task) }));

@@ -89,6 +89,14 @@ export function sosReminderText(): NoticeText {
   return { title: t('Are you safe?'), body: t('Your SOS is still active.'), href: '/sos' };
 }
 
+export function locationStoppedText(): NoticeText {
+  return {
+    title: t('Your location has stopped updating'),
+    body: t('Your SOS is still active. Open the app so that your people can see where you are.'),
+    href: '/sos',
+  };
+}
+
 /** For a push whose content has not been fetched. `late`: it came after its time to ring. */
 export function pushText(
   { subject, id, alert, from, to }: PushPayload,

@@ -1,5 +1,6 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { location, reportPosition } from './location';
+import { scheduleSosReminders } from './phone/reminders';
 
 const phone = vi.hoisted(() => ({
   app: { currentState: 'active' },
@@ -9,10 +10,25 @@ const phone = vi.hoisted(() => ({
   answer: Promise.resolve(true),
   /** The options of the updates that are running. */
   updates: null,
+  /** What the system will show later, by identifier. */
+  scheduled: new Map(),
 }));
 
 vi.mock('@/locale', () => ({ t: (text) => text }));
 vi.mock('react-native', () => ({ AppState: phone.app, Linking: {} }));
+vi.mock('./errors', () => ({ reportError: expect.unreachable }));
+vi.mock('./alert-text', () => ({
+  locationStoppedText: () => ({ title: 'stopped' }),
+  sosReminderText: () => ({ title: 'reminder' }),
+}));
+vi.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: {},
+  async scheduleNotificationAsync({ identifier = crypto.randomUUID(), content, trigger }) {
+    phone.scheduled.set(identifier, [content.title, performance.now() / 1000 + trigger.seconds]);
+  },
+  getAllScheduledNotificationsAsync: async () => [...phone.scheduled.keys()].map((identifier) => ({ identifier })),
+  cancelScheduledNotificationAsync: async (identifier) => phone.scheduled.delete(identifier),
+}));
 vi.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: async () => ({ granted: phone.granted, canAskAgain: true }),
@@ -49,6 +65,22 @@ test('it keeps reporting for someone lying still, passes over invalid fixes, and
   reportPosition(position(5));
   expect(fixes).toEqual([{ latitude: 0, longitude: 32.58, accuracyM: 8, takenAt: 1000 }]);
   expect(phone.updates).toBeNull();
+});
+
+test('the system is left a notice for when positions stop, which each position puts off and stop takes back', async () => {
+  const now = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => now.mockRestore());
+  const expectScheduled = (...notices) => vi.waitFor(() => expect([...phone.scheduled.values()]).toEqual(notices));
+  await location.start(() => {});
+  await expectScheduled(['stopped', 120]);
+  now.mockReturnValue(15_000);
+  reportPosition(position(8));
+  scheduleSosReminders([60_000]);
+  await expectScheduled(['stopped', 135], ['reminder', 75]);
+  await location.stop();
+  scheduleSosReminders([]);
+  reportPosition(position(8));
+  await expectScheduled();
 });
 
 test('permission that is given after "I\'m safe" starts nothing', async () => {

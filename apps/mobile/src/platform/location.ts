@@ -4,16 +4,26 @@ import * as Expo from 'expo-location';
 import { AppState, Linking } from 'react-native';
 import { t } from '@/locale';
 import type { LocationAccess } from './location-contract';
+import { cancelLocationStopped, postponeLocationStopped } from './phone/reminders';
 
 /** Defined in `engine/location-task.ts`, which hands its positions to `reportPosition`. */
 export const LOCATION_TASK = 'sos-location';
 
 let listener: ((fix: Fix) => void) | null = null;
+let postponedAt = Number.NEGATIVE_INFINITY;
+
+/** iOS reports a position each second, which is more often than the notice needs to be moved. */
+function noteAlive(): void {
+  if (performance.now() - postponedAt < timings.sosRetry) return;
+  postponedAt = performance.now();
+  postponeLocationStopped();
+}
 
 export function reportPosition({ coords, timestamp }: Expo.LocationObject): void {
   const { latitude, longitude, accuracy } = coords;
   // iOS marks a fix as invalid with a negative accuracy.
   if (accuracy !== null && accuracy < 0) return;
+  if (listener) noteAlive();
   listener?.({ latitude, longitude, accuracyM: accuracy, takenAt: Math.round(timestamp) });
 }
 
@@ -75,6 +85,7 @@ export const location: Location = {
       await stopUpdates();
       return false;
     }
+    if (tracking) noteAlive();
     Expo.getLastKnownPositionAsync({ maxAge: timings.positionStaleAfter }).then(
       (known) => known && reportPosition(known),
       () => {},
@@ -83,6 +94,8 @@ export const location: Location = {
   },
   stop() {
     listener = null;
+    postponedAt = Number.NEGATIVE_INFINITY;
+    cancelLocationStopped();
     return stopUpdates();
   },
 };
