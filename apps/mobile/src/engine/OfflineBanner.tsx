@@ -15,6 +15,7 @@ export function OfflineBanner(): ReactElement | null {
     <Banner
       testID="offline-banner"
       tone="warning"
+      icon="offline"
       title={since === null ? t('Offline') : t('Offline since {{time}}', { time: formatClock(since) })}
       message={t('Nobody can page you here. What you send goes out once you are back.')}
       action={{ label: t('Try again'), onPress: () => void retry.run() }}

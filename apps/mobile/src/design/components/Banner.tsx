@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: 2 },
 });

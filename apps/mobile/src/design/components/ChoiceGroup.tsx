@@ -60,7 +60,12 @@ export function ChoiceGroup<Value extends string | number>({
   }
 
   return (
-    <Section plain title={hideLabel ? undefined : label}>
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label" strong aria-hidden>
+          {label}
+        </Text>
+      )}
       <View
         role="radiogroup"
         aria-label={label}
@@ -105,7 +110,7 @@ export function ChoiceGroup<Value extends string | number>({
           ))
         )}
       </View>
-    </Section>
+    </View>
   );
 }
 
@@ -124,6 +129,7 @@ function Mark({ chosen }: { chosen: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: {
     flexGrow: 1,

@@ -22,6 +22,8 @@ export interface RowContent {
 interface Props extends RowContent {
   /** The current setting, at the row's end. */
   value?: string;
+  /** A tag on the label's line, which leaves the description its whole width. */
+  status?: ReactNode;
   /** Put buttons here only when the row has no `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -37,6 +39,7 @@ export function ListRow({
   leading,
   userText,
   value,
+  status,
   trailing,
   onPress,
   chevron = !trailing,
@@ -45,6 +48,11 @@ export function ListRow({
   testID,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const name = (
+    <Text userText={userText} align="start" strong={userText}>
+      {label}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -55,9 +63,14 @@ export function ListRow({
       )}
       <View style={styles.body}>
         <View style={[styles.words, value !== undefined && styles.besideValue]}>
-          <Text userText={userText} align="start" strong={userText}>
-            {label}
-          </Text>
+          {status ? (
+            <View style={styles.labelLine}>
+              {name}
+              {status}
+            </View>
+          ) : (
+            name
+          )}
           {description !== undefined && (
             <Text variant="label" color="inkMuted">
               {description}
@@ -106,5 +119,12 @@ const styles = StyleSheet.create({
   icon: { width: 38, height: 38, borderRadius: radius.field, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   besideValue: { flexBasis: 88 },
 });

@@ -1,6 +1,6 @@
 import type { DeviceSummary } from '@nudge/protocol';
 import type { IconName } from '@/design';
-import { formatAge, formatDay, t } from '@/locale';
+import { formatAge, t } from '@/locale';
 
 const icons: Record<string, IconName> = { web: 'computer', cli: 'terminal' };
 
@@ -11,9 +11,9 @@ export function describeDevice(
   return {
     label: device.name,
     icon: icons[device.platform] ?? 'phone',
-    description: t('Last seen {{age}}. Added: {{day}}', {
+    description: t('Last seen {{age}}, added {{added}}', {
       age: formatAge(Date.parse(device.lastSeenAt), now),
-      day: formatDay(Date.parse(device.addedAt), now),
+      added: formatAge(Date.parse(device.addedAt), now),
     }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Ring } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Screen, Text, useAnnouncement } from '@/design';
+import { Icon, Screen, Text, ThemeScope, useAnnouncement } from '@/design';
 import { useEngineState } from '@/engine';
 import { formatClock, t } from '@/locale';
 import { AnswerButtons } from './AnswerButtons';
@@ -19,7 +19,11 @@ export function CheckInRingScreen({ ring }: { ring: Ring }): ReactElement {
       hideHeader
       landmark="region"
       background="urgent"
-      footer={<AnswerButtons answers={answers} ringing />}
+      footer={
+        <ThemeScope theme="mono">
+          <AnswerButtons answers={answers} ringing />
+        </ThemeScope>
+      }
       contentStyle={styles.centre}
       testID="check-in-ring"
     >

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button, ListRow, Tag, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import type { Finding } from '@/platform/pager-check-contract';
 import { checkPager } from './findings';
 import { wordingOf } from './requirements';
+
+function StateTag({ state }: Pick<Finding, 'state'>): ReactElement {
+  if (state === 'granted') return <Tag tone="positive" icon="check" label={t('On')} />;
+  if (state === 'unavailable') return <Tag icon="minus" label={t('No')} />;
+  return <Tag icon="warning" label={t('Off')} />;
+}
 
 export function FindingRow({ finding }: { finding: Finding }): ReactElement {
   const engine = useEngine();
@@ -15,20 +20,7 @@ export function FindingRow({ finding }: { finding: Finding }): ReactElement {
     await checkPager(engine);
   }, toastError);
 
-  function status(): ReactElement {
-    if (finding.state === 'granted') return <Tag tone="positive" icon="check" label={t('On')} />;
-    if (finding.state === 'unavailable') return <Tag icon="minus" label={t('No')} />;
-    if (!finding.fix) return <Tag icon="warning" label={t('Off')} />;
-    return (
-      <Button
-        size="small"
-        label={t('Fix')}
-        spokenLabel={t('Fix {{setting}}', { setting: label })}
-        busy={fix.busy}
-        onPress={() => void fix.run()}
-      />
-    );
-  }
+  const fixable = finding.state === 'missing' && finding.fix !== undefined;
 
   return (
     <ListRow
@@ -36,7 +28,18 @@ export function FindingRow({ finding }: { finding: Finding }): ReactElement {
       icon={icon}
       label={label}
       description={finding.state === 'granted' ? undefined : without}
-      trailing={<View>{status()}</View>}
+      status={!fixable && <StateTag state={finding.state} />}
+      trailing={
+        fixable && (
+          <Button
+            size="small"
+            label={t('Fix')}
+            spokenLabel={t('Fix {{setting}}', { setting: label })}
+            busy={fix.busy}
+            onPress={() => void fix.run()}
+          />
+        )
+      }
     />
   );
 }

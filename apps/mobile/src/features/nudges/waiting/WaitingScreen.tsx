@@ -1,11 +1,13 @@
 import type { NudgeView } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { Banner, EmptyState, Loading, Screen } from '@/design';
 import { OfflineBanner, useMe, useNow } from '@/engine';
 import { t } from '@/locale';
 import { useWaiting } from './useWaiting';
 import { WaitingCard } from './WaitingCard';
+
+const FIRST_SCREENFUL = 3;
 
 export function WaitingScreen(): ReactElement {
   const { mascot } = useMe();
@@ -13,6 +15,8 @@ export function WaitingScreen(): ReactElement {
   const { groups, failed, retry } = useWaiting();
   // The nudge just acknowledged keeps its place, with quick answers where its button was.
   const [answering, setAnswering] = useState<{ nudge: NudgeView; place: number }>();
+  // A long list draws its first people at once, and the rest without holding them up.
+  const drawn = useDeferredValue(groups ? Infinity : FIRST_SCREENFUL);
 
   const shown = [...(groups ?? [])];
   if (answering) {
@@ -40,7 +44,7 @@ export function WaitingScreen(): ReactElement {
           message={t('Nudges stay here, sent and received, until they are acknowledged.')}
         />
       )}
-      {shown.map((group, place) => (
+      {shown.slice(0, drawn).map((group, place) => (
         <WaitingCard
           key={group.contactId}
           group={group}

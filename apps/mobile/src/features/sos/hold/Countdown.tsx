@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button, Layer, ProgressRing, Screen, space, Text, useAnnouncement } from '@/design';
+import { Button, Layer, ProgressRing, Screen, space, Text, ThemeScope, useAnnouncement } from '@/design';
 import { t } from '@/locale';
 import type { Hold } from './useHold';
 
@@ -17,7 +17,11 @@ export function Countdown({ hold }: { hold: Hold }): ReactElement {
         scroll={false}
         background="sos"
         testID="sos-countdown"
-        footer={<Button label={t('Cancel SOS')} icon="close" variant="surface" size="hero" onPress={cancel} />}
+        footer={
+          <ThemeScope theme="mono">
+            <Button label={t('Cancel SOS')} icon="close" variant="surface" size="hero" onPress={cancel} />
+          </ThemeScope>
+        }
       >
         <View style={styles.centre}>
           <Text variant="title" color="onSos" align="center" heading={1}>

@@ -2,7 +2,7 @@ import type { Ring } from '@nudge/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, radius, Screen, space, Text, useAnnouncement, useTheme } from '@/design';
+import { Button, radius, Screen, space, Text, ThemeScope, useAnnouncement, useTheme } from '@/design';
 import { PersonAvatar, useAction, useEngine, useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { SosMessage } from './SosMessage';
@@ -23,12 +23,12 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
     await engine.ringing.acknowledge(ring);
   });
   const footer = (
-    <>
+    <ThemeScope theme="mono">
       <Text variant="label" color="onSos" align="center">
         {acknowledge.error ?? t('This only stops the ringing.')}
       </Text>
       <Button label={t('Acknowledge')} variant="surface" size="hero" onPress={() => void acknowledge.run()} />
-    </>
+    </ThemeScope>
   );
   return (
     <Screen

@@ -3,7 +3,7 @@ import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Section, size, space, Text, toastError } from '@/design';
-import { PersonAvatar, useAction, useContact, useEngine, useNow } from '@/engine';
+import { PersonAvatar, useAction, useContact, useEngine, useEngineState, useNow } from '@/engine';
 import { formatTimer, t } from '@/locale';
 import { CallContactButton } from '../calling/CallContactButton';
 import { recipientStatus } from './status';
@@ -58,8 +58,12 @@ function Waiting({ sos, waiting }: { sos: OwnSos; waiting: SosRecipientView[] })
 }
 
 export function Recipients({ sos }: { sos: OwnSos }): ReactElement {
-  const alerted = sos.recipients.filter((one) => one.alertedAt !== null).sort((a, b) => standing(b) - standing(a));
-  const waiting = sos.recipients.filter((one) => one.alertedAt === null);
+  // In the order of the faces on Home.
+  const recipients = useEngineState((state) => state.contacts).flatMap(
+    ({ userId }) => sos.recipients.find(({ contactId }) => contactId === userId) ?? [],
+  );
+  const alerted = recipients.filter((one) => one.alertedAt !== null).sort((a, b) => standing(b) - standing(a));
+  const waiting = recipients.filter((one) => one.alertedAt === null);
   return (
     <>
       {alerted.length > 0 && <Section title={t('Alerted')}>{alerted.map(rowOf)}</Section>}
