@@ -30,12 +30,18 @@ export async function findWithdrawals(db: Queryable, staged: string): Promise<Wi
      where revoked_at is not null and user_id in (select id from ${staged}.users) on conflict do nothing`,
   );
   return {
+    // Being absent is not enough, since an earlier restore may have lost the account. Nor is one hash, which is also
+    // all that is kept of a device that was signed out long ago.
     deletedAccounts: await db.query(
-      `select distinct user_id as "userId" from ${staged}.devices join deleted_devices on id_hash = sha256(uuid_send(id))`,
+      `select u.id as "userId" from ${staged}.users u join pager_ids using (pager_id)
+       left join ${staged}.devices d on d.user_id = u.id left join deleted_devices on id_hash = sha256(uuid_send(d.id))
+       where not exists (select from users where id = u.id) group by u.id
+       having bool_or(id_hash is not null and d.revoked_at is null) or count(id_hash) = count(d.id)`,
     ),
     revokedDevices: await db.query(
-      `select was.user_id as "userId", id as "deviceId" from ${staged}.devices was join devices d using (id)
-       where was.revoked_at is null and d.revoked_at is not null`,
+      `select was.user_id as "userId", id as "deviceId" from ${staged}.devices was left join devices d using (id)
+       where was.revoked_at is null and was.user_id in (select id from users) and (d.revoked_at is not null
+         or exists (select from deleted_devices where id_hash = sha256(uuid_send(was.id))))`,
     ),
     suspendedAccounts: await db.query(
       `select user_id as "userId" from ${staged}.user_states was join user_states s using (user_id)

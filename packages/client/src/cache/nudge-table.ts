@@ -66,10 +66,10 @@ export class NudgeReader {
     return this.select('where unalerted order by position, rowid');
   }
 
-  /** Accepted by the server and confirmed by no device. It scans the table, which only a snapshot needs. */
-  undelivered(): Promise<StoredNudge[]> {
+  /** Accepted by the server, and open or confirmed by no device. It scans the table, which only a snapshot needs. */
+  outstanding(): Promise<StoredNudge[]> {
     return this.select(`where json ->> '$.direction' = 'sent' and json ->> '$.status.createdAt' is not null
-      and json ->> '$.status.deliveredAt' is null order by position, rowid`);
+      and (open or json ->> '$.status.deliveredAt' is null) order by position, rowid`);
   }
 }
 

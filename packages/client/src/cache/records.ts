@@ -27,6 +27,8 @@ export interface Revocation {
 
 export interface StoredAccount extends Omit<Account, 'sosPreset'> {
   sosPreset: string | null;
+  /** Own devices that the server has said are signed out, as opposed to those that it merely does not list. */
+  revokedIds: string[];
 }
 
 export interface StoredConnection {
@@ -70,7 +72,7 @@ export interface StoredOwnSos {
   /** This device sends the updates. */
   sharing: boolean;
   resolving: boolean;
-  /** Earlier SOSes that may still be active until this one's start gets through: "I'm safe" ends them too. */
+  /** Earlier SOSes that may be active until this one's start gets through, or again after a restore: "I'm safe" ends them too. */
   replaces: string[];
   /** The devices that the last update was sealed for. */
   sealedFor: string[];

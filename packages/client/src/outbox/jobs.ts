@@ -15,6 +15,7 @@ const CALL_LANES = {
   unblock_user: 'settings',
   update_contact: 'settings',
   update_profile: 'settings',
+  revoke_device: 'settings',
   report_user: 'reports',
   update_device: 'device',
 } as const;

@@ -1,6 +1,7 @@
 import { type Account, presetBody } from '@nudge/protocol';
 import type { Documents } from '../../cache/documents.ts';
 import type { Core } from '../../core.ts';
+import { enqueueCall } from '../../outbox/calls.ts';
 import { enqueue, type Handlers, queued, queuedCalls } from '../../outbox/jobs.ts';
 import { liveDevices, ownAddress, pinDevices } from '../../sealing/sealer.ts';
 import type { PageContext } from '../../sync/page-context.ts';
@@ -8,14 +9,21 @@ import type { Me } from '../../views.ts';
 import { ownDevices } from '../circle/circle.ts';
 import { forgetAvatar } from './avatars.ts';
 
-export function applyAccount({ change, sealer }: PageContext, account: Account): void {
+export function applyAccount({ change, sealer, isRewound }: PageContext, account: Account): void {
   const { docs, journal } = change;
   const known = docs.account;
   const { devices, added } = pinDevices(known?.devices ?? [], account.devices);
   const address = ownAddress('preset', account.userId, account.userId);
   const sosPreset = sealer.read(presetBody, address, account.sosPreset, devices)?.message ?? known?.sosPreset ?? null;
-  docs.account = { ...account, devices, sosPreset };
+  const retiredIds = account.devices.flatMap(({ id, retired }) => (retired ? id : []));
+  const revokedIds = [...new Set([...(known?.revokedIds ?? []), ...retiredIds])];
+  docs.account = { ...account, devices, sosPreset, revokedIds };
   if (!known) return;
+
+  // A restore can bring back a device that was lost or stolen.
+  for (const { id } of isRewound ? liveDevices(account.devices) : []) {
+    if (revokedIds.includes(id)) enqueueCall(change, 'revoke_device', { deviceId: id });
+  }
 
   if (known.avatarId !== account.avatarId) forgetAvatar(change, known.avatarId);
   const newcomers = liveDevices(added);
@@ -27,7 +35,7 @@ export function applyAccount({ change, sealer }: PageContext, account: Account):
 
 export function meView(docs: Documents): Me | null {
   if (!docs.account || !docs.session) return null;
-  const { devices: _, ...stored } = docs.account;
+  const { devices: _, revokedIds: __, ...stored } = docs.account;
   const sosPreset = queued(docs, 'preset').at(-1)?.message ?? stored.sosPreset;
   return Object.assign(stored, ...queuedCalls(docs, 'update_profile'), { sosPreset, deviceId: docs.session.deviceId });
 }

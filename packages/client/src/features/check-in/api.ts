@@ -1,12 +1,10 @@
-import { type CallInput, calls, PagerError, parseInput, timings, toTimestamp, typedSosMessage } from '@nudge/protocol';
+import { calls, PagerError, parseInput, timings, toTimestamp, typedSosMessage } from '@nudge/protocol';
 import type { CheckInApi } from '../../api.ts';
 import { type Core, newId } from '../../core.ts';
 import { enqueueCall } from '../../outbox/calls.ts';
 import { dequeue, type Handlers } from '../../outbox/jobs.ts';
 import { stopRing } from '../ringing/rings.ts';
-import { sealCheckIn, settleCheckIn } from './events.ts';
-
-type Answer = CallInput<'answer_check_in'>['answer'];
+import { type Answer, sealCheckIn, settleCheckIn } from './events.ts';
 
 function deadlineText(dueAt: number, now: number): string {
   // Refused here because a number far out of range is no date at all. The server holds the other bounds.

@@ -1,6 +1,15 @@
-import { type CheckIn, fromTimestamp, type Sealed, sosBody, timings, toTimestamp } from '@nudge/protocol';
+import {
+  type CallInput,
+  type CheckIn,
+  fromTimestamp,
+  type Sealed,
+  sosBody,
+  timings,
+  toTimestamp,
+} from '@nudge/protocol';
 import type { Change } from '../../cache/cache.ts';
 import type { Documents } from '../../cache/documents.ts';
+import type { StoredCheckIn } from '../../cache/records.ts';
 import { enqueueCall } from '../../outbox/calls.ts';
 import { enqueue, queued, queuedCalls } from '../../outbox/jobs.ts';
 import { isSealedForAll, ownAddress, type Sealer } from '../../sealing/sealer.ts';
@@ -8,6 +17,8 @@ import type { PageContext } from '../../sync/page-context.ts';
 import type { CheckInView } from '../../views.ts';
 import { ownDevices, sosReaders } from '../circle/circle.ts';
 import { startRing, stopRing } from '../ringing/rings.ts';
+
+export type Answer = CallInput<'answer_check_in'>['answer'];
 
 export function sealCheckIn(
   sealer: Sealer,
@@ -18,18 +29,45 @@ export function sealCheckIn(
   return sealer.seal(ownAddress('check-in', id, sealer.userId), { message, position: null }, now, sosReaders(docs));
 }
 
-export function applyCheckIn({ change, sealer, isRewound }: PageContext, checkIn: CheckIn | null): void {
+/** A timer that a restore has lost would protect nobody, and its owner would not know. */
+function setAgain({ change, sealer }: PageContext, { id, message, dueAt, daily }: StoredCheckIn): boolean {
+  const pending = pendingAnswer(change.docs, id);
+  const isOver = pending === 'stop' || (!daily && (pending === 'ok' || dueAt <= change.now));
+  if (message === null || isOver) return false;
+  const when = daily ? { daily } : { dueAt: toTimestamp(dueAt) };
+  const sealed = sealCheckIn(sealer, change.docs, { id, message }, change.now);
+  enqueueCall(change, 'set_check_in', { checkInId: id, when, sealed });
+  return true;
+}
+
+/** A restore can bring back a timer that was answered or replaced, and it would raise a false alarm. */
+function reassert(page: PageContext, known: StoredCheckIn | null, restored: CheckIn): boolean {
+  const answered = page.change.docs.lastCheckInAnswer;
+  // Ids are ordered by time.
+  if (known && known.id > restored.id && setAgain(page, known)) return true;
+  const isReplaced = [known?.id, answered?.checkInId].some((id) => id !== undefined && id > restored.id);
+  const answer = isReplaced ? ({ type: 'stop' } as const) : answerTo(page.change.docs, restored);
+  if (answer) enqueueCall(page.change, 'answer_check_in', { checkInId: restored.id, dueAt: restored.dueAt, answer });
+  return answer !== null;
+}
+
+function answerTo({ lastCheckInAnswer: last }: Documents, { id, dueAt }: CheckIn): Answer | null {
+  if (last?.checkInId !== id) return null;
+  return last.answer.type === 'stop' || fromTimestamp(last.dueAt) >= fromTimestamp(dueAt) ? last.answer : null;
+}
+
+export function applyCheckIn(page: PageContext, checkIn: CheckIn | null): void {
+  const { change, sealer, isRewound } = page;
   const { docs } = change;
   const known = docs.checkIn;
   const isSameDeadline = known && checkIn?.id === known.id && fromTimestamp(checkIn.dueAt) === known.dueAt;
   if (known && !isSameDeadline) stopRing(change, known.id, known.round);
   if (!checkIn) {
     docs.checkIn = null;
-    // A timer that a restore has lost would protect nobody, and its owner would not know.
-    if (isRewound && known?.message != null && known.dueAt > change.now && !pendingAnswer(docs, known.id)) {
-      const when = known.daily ? { daily: known.daily } : { dueAt: toTimestamp(known.dueAt) };
-      const sealed = sealCheckIn(sealer, docs, { id: known.id, message: known.message }, change.now);
-      enqueueCall(change, 'set_check_in', { checkInId: known.id, when, sealed });
+    if (known && isRewound) setAgain(page, known);
+    // However it ended, here, on another device or by running out, it must stay so after a restore.
+    else if (known) {
+      docs.lastCheckInAnswer = { checkInId: known.id, dueAt: toTimestamp(known.dueAt), answer: { type: 'stop' } };
     }
     return;
   }
@@ -40,10 +78,7 @@ export function applyCheckIn({ change, sealer, isRewound }: PageContext, checkIn
   const dueAt = fromTimestamp(checkIn.dueAt);
   docs.checkIn = { id, dueAt, daily, round, sealedFor, message: body?.message ?? same?.message ?? null };
 
-  const answered = docs.lastCheckInAnswer;
-  const isAnswered =
-    answered?.checkInId === id && (answered.answer.type === 'stop' || fromTimestamp(answered.dueAt) >= dueAt);
-  if (isAnswered && isRewound) enqueueCall(change, 'answer_check_in', { ...answered, dueAt: checkIn.dueAt });
+  const isAnswered = isRewound ? reassert(page, known, checkIn) : answerTo(docs, checkIn) !== null;
   if (warnedAt && round > (same?.round ?? 0) && !isAnswered) {
     const endsAt = Math.min(dueAt, change.now + timings.ring);
     startRing(change, { subject: 'check_in', id, round, sound: 'urgent', fromId: null, content: null, endsAt });

@@ -23,7 +23,9 @@ export function cutOff(change: Change, userId: string): void {
 
 /** A restore can undo a block or a removal. Whoever knows of a later one than the server does says it again. */
 function reassert(change: Change, known: Connection, server: Connection | null): void {
-  if (server && fromTimestamp(known.changedAt) < fromTimestamp(server.changedAt)) return;
+  // Any other state may be the other person's doing since the restore, such as their saying the removal again.
+  const isOwnChoice = server?.state === 'accepted' || server?.state === 'outgoing';
+  if (isOwnChoice && fromTimestamp(known.changedAt) < fromTimestamp(server.changedAt)) return;
   const { userId } = known;
   if (known.state === 'blocked' && server?.state !== 'blocked') enqueueCall(change, 'block_user', { userId });
   if (known.state === 'removed' && server?.state === 'accepted') enqueueCall(change, 'remove_contact', { userId });

@@ -18,6 +18,8 @@ const NUDGES_PER_COMMIT = 200;
 
 export const mediaIdOf = ({ content }: StoredNudge): string | null => ('mediaId' in content ? content.mediaId : null);
 
+export const hasArrived = ({ status }: StoredNudge): boolean => status?.deliveredAt != null;
+
 const stepOf = (status: StatusTimes | null): string =>
   status ? `${progressOf(status)} ${status.cancelledAt !== null}` : '';
 

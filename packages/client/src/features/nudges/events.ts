@@ -18,8 +18,8 @@ import type { PageContext } from '../../sync/page-context.ts';
 import type { NudgeContent } from '../../views.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
 import { startRing } from '../ringing/rings.ts';
-import { enqueueReceipts, enqueueSending, mediaIdOf, saveNudge, stopSending } from './changes.ts';
-import { allows } from './machine.ts';
+import { enqueueReceipts, enqueueSending, hasArrived, mediaIdOf, saveNudge, stopSending } from './changes.ts';
+import { isSendable } from './machine.ts';
 
 function contentOf(opened: Exclude<Opened, { outcome: 'forged' }>): NudgeContent {
   const body = opened.outcome === 'opened' ? nudgeBody.safeParse(opened.body).data : undefined;
@@ -56,7 +56,8 @@ export function applyStatus(change: Change, known: StoredNudge, wire: NudgeStatu
   const server = statusTimes(wire);
   const status = {
     ...(known.status ? mergeStatus(server, known.status) : server),
-    rings: server.rings && known.urgent,
+    // One that had arrived before a restore is submitted again quietly, which does not change how it came.
+    rings: known.status && hasArrived(known) ? known.status.rings : server.rings && known.urgent,
   };
   saveNudge(change, { ...known, status, failure: null });
   if (known.direction === 'received') return;
@@ -111,11 +112,11 @@ function addNudge(change: Change, nudge: StoredNudge | null): void {
   if (mediaId) enqueue(change, { type: 'download', mediaId });
 }
 
-/** Submits again, under the same ids, what the server once accepted and no longer has. */
+/** Submits again, under the same ids, what the server no longer has. Without an open nudge it would drop the answer. */
 export async function reconcileNudges({ change, isRewound }: PageContext, listed: ReadonlySet<string>): Promise<void> {
   if (!isRewound) return;
-  for (const nudge of await change.nudges.undelivered()) {
-    if (!listed.has(nudge.id) && allows(nudge, 'refuse') && nudge.content.kind !== 'unreadable')
+  for (const nudge of await change.nudges.outstanding()) {
+    if (!listed.has(nudge.id) && isSendable(nudge) && nudge.content.kind !== 'unreadable')
       enqueueSending(change, nudge);
   }
 }

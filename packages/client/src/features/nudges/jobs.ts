@@ -5,9 +5,9 @@ import type { Core } from '../../core.ts';
 import { enqueue, type Handlers, type Outcome } from '../../outbox/jobs.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
 import type { Media } from '../media/media.ts';
-import { mediaIdOf, saveNudge } from './changes.ts';
+import { hasArrived, mediaIdOf, saveNudge } from './changes.ts';
 import { applyStatus } from './events.ts';
-import { allows } from './machine.ts';
+import { allows, isSendable } from './machine.ts';
 
 const MOST_SEALINGS = 3;
 
@@ -23,11 +23,13 @@ export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upl
 
   async function sendable(nudgeId: string): Promise<StoredNudge | null> {
     const [nudge] = await cache.read((nudges) => nudges.byIds([nudgeId]));
-    return nudge && allows(nudge, 'refuse') ? nudge : null;
+    return nudge && isSendable(nudge) ? nudge : null;
   }
 
   async function sealAndSend(nudge: StoredNudge): Promise<Required<CallOutput<'send_nudge'>>> {
-    const { id, contactId, content, urgent, writtenAt } = nudge;
+    const { id, contactId, content, writtenAt } = nudge;
+    // Submitted again after a restore, it must not ring a second time.
+    const urgent = nudge.urgent && !hasArrived(nudge);
     const contact = contactOf(cache.docs, contactId);
     if (!contact || content.kind === 'unreadable') throw new PagerError('not_connected');
     const { sealer } = session;

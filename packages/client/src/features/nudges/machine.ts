@@ -56,3 +56,6 @@ export function allows(nudge: StoredNudge, action: NudgeAction): boolean {
   answers.set(question, answer);
   return answer;
 }
+
+/** Queued, or accepted and still unanswered: the server may have lost that one in a restore. */
+export const isSendable = (nudge: StoredNudge): boolean => allows(nudge, 'refuse') || allows(nudge, 'acknowledged');

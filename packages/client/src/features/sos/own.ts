@@ -76,8 +76,9 @@ function applyActive(page: PageContext, sos: SentSos): void {
   const { id, checkInId, nextAlertAt, state } = sos;
   const own = change.docs.ownSos;
   const known = own?.id === id ? own : null;
-  if (own && !known && !own.server && !own.resolving) {
-    // The start that is on its way will replace this one.
+  const isOlder = page.isRewound && own?.sharing && own.startedAt > fromTimestamp(sos.startedAt);
+  if (own && !known && !own.resolving && (!own.server || isOlder)) {
+    // The start that is on its way, or that a restore has lost and is made again, will replace this one.
     if (!own.replaces.includes(id)) change.docs.ownSos = { ...own, replaces: [...own.replaces, id] };
     return;
   }
@@ -88,10 +89,11 @@ function applyActive(page: PageContext, sos: SentSos): void {
     ...base,
     ...withUpdate(base, sos.update, source, sealer, change.now),
     startedAt: fromTimestamp(sos.startedAt),
-    replaces: [],
     server: { state, checkInId, nextAlertAt },
     recipients: recipientsOf(page, sos, known),
   };
+  // A backup holds neither the message nor the position.
+  if (page.isRewound && base.sharing && known) enqueueUpdate(change, id);
   if (!known && checkInId) change.journal.push({ type: 'check_in.missed' });
 }
 
@@ -129,7 +131,7 @@ export function applyOwnPing(
 export function reconcileOwnSos({ change, isRewound }: PageContext, listed: ReadonlySet<string>): void {
   const own = change.docs.ownSos;
   if (!own?.server || own.resolving || listed.has(own.id)) return;
-  const isLost = isRewound && own.sharing;
+  const isLost = isRewound && (own.sharing || own.server.checkInId !== null);
   change.docs.ownSos = isLost ? { ...own, server: null, recipients: [] } : null;
   if (isLost) enqueue(change, { type: 'sos.start', sosId: own.id });
 }
