@@ -56,6 +56,7 @@ export class Shell {
 export class Host {
   url = '';
   server!: NudgeProcess;
+  program: string | undefined;
   readonly folder: string;
   readonly mail: MailSink;
   private shells = 0;
@@ -73,7 +74,7 @@ export class Host {
   }
 
   launch(args: string[], env: NodeJS.ProcessEnv, options?: RunOptions): NudgeProcess {
-    const launched = new NudgeProcess(args, env, options);
+    const launched = new NudgeProcess(args, env, { program: this.program, ...options });
     this.processes.push(launched);
     return launched;
   }
@@ -122,9 +123,16 @@ export class Host {
 }
 
 /** For the running test. Without `privatePostgres` it saves time by using a database in the tests' Postgres. */
-export async function startHost({ privatePostgres = false } = {}): Promise<Host> {
+export async function startHost({
+  privatePostgres = false,
+  program,
+}: {
+  privatePostgres?: boolean;
+  program?: string;
+} = {}): Promise<Host> {
   const folder = await mkdtemp(join(tmpdir(), 'nudge-command-'));
   const host = new Host(folder, await startMailSink(), privatePostgres ? null : await createTestDatabase());
+  host.program = program;
   onTestFinished(() => host.close());
   await host.serve();
   return host;

@@ -15,6 +15,8 @@ export interface RunOptions {
   stdin?: string;
   /** Runs it on a pseudo-terminal of util-linux's `script`. All its output then comes on stdout. */
   terminal?: boolean;
+  /** An installed command, in place of the checkout's. */
+  program?: string;
 }
 
 const quoted = (word: string): string => `'${word.replaceAll("'", "'\\''")}'`;
@@ -27,16 +29,20 @@ export class NudgeProcess {
   private hasEnded = false;
   private readonly child: ChildProcessWithoutNullStreams;
 
-  constructor(args: string[], env: NodeJS.ProcessEnv, { stdin = '', terminal = false }: RunOptions = {}) {
+  constructor(
+    args: string[],
+    env: NodeJS.ProcessEnv,
+    { stdin = '', terminal = false, program = MAIN }: RunOptions = {},
+  ) {
     const inherited = Object.entries(process.env).filter(([name]) => !/^(NUDGE_|DATABASE_URL|SMTP_URL)/.test(name));
     const options = { env: { ...Object.fromEntries(inherited), NODE_COMPILE_CACHE, ...env } };
     this.child = terminal
       ? spawn(
           'script',
-          ['-qefc', `exec ${[process.execPath, MAIN, ...args].map(quoted).join(' ')}`, '/dev/null'],
+          ['-qefc', `exec ${[process.execPath, program, ...args].map(quoted).join(' ')}`, '/dev/null'],
           options,
         )
-      : spawn(process.execPath, [MAIN, ...args], options);
+      : spawn(process.execPath, [program, ...args], options);
     this.child.stdin.on('error', () => {});
     if (!terminal) this.child.stdin.end(stdin);
     this.child.stdout.setEncoding('utf8').on('data', (text) => {
