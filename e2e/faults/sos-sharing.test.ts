@@ -38,3 +38,17 @@ test('a laptop with a forgotten SOS sends no position into the one that the phon
   expect(cleo.state.incomingSos).toMatchObject([{ message: 'Help', position: { latitude: 2 } }]);
   expect(laptop.location.isOn).toBe(false);
 });
+
+test('someone who is left out during one SOS is not carried over into the next', async () => {
+  const { world, ana, cleo, dev } = await circle();
+  const first = await ana.engine.sos.start('First');
+  await world.settle();
+  await ana.engine.circle.update(cleo.userId, { inSos: false });
+  await world.settle();
+  await ana.engine.sos.start('Second');
+  await world.advance(MINUTE);
+
+  expect(cleo.state.incomingSos).toMatchObject([{ id: first, phase: 'ended' }]);
+  expect(cleo.alerts.rings).toHaveLength(1);
+  expect(dev.alerts.rings).toMatchObject([{ text: 'Second' }]);
+});

@@ -24,9 +24,10 @@ interface SosMember {
 const SOS_MEMBERS = `
   select s.id as sos_id, c.other_id as user_id, c.is_emergency,
     (extract(epoch from s.started_at) * 1000)::float8 as started_at, (extract(epoch from r.rung_at) * 1000)::float8 as rung_at
-  from sos_events s join connections c on c.owner_id = s.sender_id and c.state = 'accepted' and c.in_sos
-  left join sos_recipients r on r.sos_id = s.id and r.user_id = c.other_id and r.round > 0
-  where s.state = 'active'`;
+  from sos_events s join connections c on c.owner_id = s.sender_id and c.state = 'accepted'
+  left join sos_recipients r on r.sos_id = s.id and r.user_id = c.other_id and r.shared and r.round > 0
+  where s.state = 'active' and (c.in_sos or exists (
+    select from sos_recipients where sos_id = s.id and user_id = c.other_id and shared))`;
 
 const STRAYS = `
   select 'a position outside an SOS' as stray from sos_updates u join sos_events s on s.id = u.sos_id where s.state <> 'active'
@@ -97,7 +98,7 @@ export class Invariants {
       const hasEmergencyTier = members.some((member) => member.sos_id === sos_id && member.is_emergency);
       const isDue = is_emergency || !hasEmergencyTier || (!isAnswered && now >= started_at + timings.sosCircleAfter);
       if (isDue && !isAnswered) {
-        assert.ok(rung_at !== null, `an SOS tier was not alerted when due: ${JSON.stringify({ now, members })}`);
+        assert.ok(rung_at !== null, 'an SOS tier was not alerted when due');
         assert.ok(now - rung_at < timings.sosRepeat, 'an unanswered SOS was not repeated when due');
       }
     }

@@ -22,7 +22,7 @@ begin
     perform witness(case when new.state = 'accepted' then 'connected' else 'parted' end, null, new.owner_id, new.other_id, true);
   else
     select sender_id into sender from sos_events where id = new.sos_id;
-    if new.round > coalesce(old.round, 0) then
+    if tg_op = 'INSERT' or new.round > old.round then
       perform witness('round', new.sos_id, sender, new.user_id, tg_op = 'UPDATE'
         or (select in_sos from connections where owner_id = sender and other_id = new.user_id));
     end if;

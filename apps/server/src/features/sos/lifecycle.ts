@@ -74,11 +74,13 @@ export async function endSos(
   }
 }
 
-/** Whoever could see the old SOS sees the new one at once, and is rung for it in their tier's turn. */
+/** Whoever could see the old SOS, and has not been left out since, sees the new one and is rung in their tier's turn. */
 async function carryOver(tx: Transaction, fromId: string, toId: string): Promise<void> {
   await tx.query(
     `insert into sos_recipients (sos_id, user_id, tier, rung, round, rung_at)
-     select $2, user_id, tier, false, 0, $3 from sos_recipients where sos_id = $1 and shared`,
+     select $2, user_id, tier, false, 0, $3 from sos_recipients r
+     where sos_id = $1 and shared and (
+       select in_sos from sos_events s join connections on owner_id = s.sender_id and other_id = r.user_id where s.id = $1)`,
     [fromId, toId, new Date(tx.now)],
   );
   await announceToRecipients(tx, [toId]);
