@@ -22,7 +22,8 @@ interface SosMember {
 }
 
 const SOS_MEMBERS = `
-  select s.id as sos_id, c.other_id as user_id, c.is_emergency,
+  select s.id as sos_id, c.other_id as user_id,
+    case when r.rung then r.tier = 'emergency' else c.is_emergency end as is_emergency,
     (extract(epoch from s.started_at) * 1000)::float8 as started_at, (extract(epoch from r.rung_at) * 1000)::float8 as rung_at
   from sos_events s join connections c on c.owner_id = s.sender_id and c.state = 'accepted'
   left join sos_recipients r on r.sos_id = s.id and r.user_id = c.other_id and r.shared and r.round > 0
