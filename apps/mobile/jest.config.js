@@ -2,6 +2,8 @@ const ESM_PACKAGES = '@?react-native|@?expo|standard-navigation|burnt|unicode-se
 
 module.exports = {
   testTimeout: 120_000,
+  // Something in the mounted app outlives its tests, and must not keep a finished run alive.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
