@@ -105,3 +105,21 @@ test('blocking silences a ring at once, also offline', async () => {
   expect(ben.alerts.queue).toEqual([]);
   expect(ben.state).toMatchObject({ contacts: [], blocked: [{ displayName: 'Ana' }] });
 });
+
+test('a ring that ran out while the device could not alert is announced once', async () => {
+  const { world, ana, ben } = await pair();
+  ben.alerts.enabled = false;
+  await ana.send(ben, 'Call me', { urgent: true });
+  await world.jump(4 * MINUTE);
+  ben.alerts.enabled = true;
+  ben.engine.wake();
+  await world.settle();
+  expect(ben.alerts.notices.filter(({ type }) => type === 'nudge')).toMatchObject([{ missed: true }]);
+});
+
+test('a ring that nobody answered leaves one notice that it was missed', async () => {
+  const { world, ana, ben } = await pair();
+  const id = await ana.send(ben, 'Call me', { urgent: true });
+  await world.jump(4 * MINUTE);
+  expect(ben.alerts.notices.filter(({ type }) => type === 'nudge')).toMatchObject([{ missed: true, nudge: { id } }]);
+});

@@ -1,11 +1,20 @@
 import { type Cursor, limits, SECOND, type SosPing, type SyncPage } from '@nudge/protocol';
+import type { Change } from '../cache/cache.ts';
 import type { Core } from '../core.ts';
+import type { Sealer } from '../sealing/sealer.ts';
 import { applyEvents, applyPing } from './apply-events.ts';
 import type { Inbox } from './link.ts';
+import type { PageContext } from './page-context.ts';
 
 type Parts = Pick<Core, 'cache' | 'session' | 'time'>;
 
 const OFFSET_TOLERANCE = 2 * SECOND;
+
+const NEED_NO_NUDGES = new Set(['account.changed', 'connection.changed', 'sos.changed', 'check_in.changed']);
+
+function laterPage(change: Change, sealer: Sealer): PageContext {
+  return { change, sealer, isSnapshot: false, isFirst: false, isRewound: false };
+}
 
 const isBehind = (page: Cursor, held: Cursor | null): boolean => held?.epoch === page.epoch && page.seq < held.seq;
 
@@ -38,6 +47,19 @@ function applyPage(
   });
 }
 
+/** Nudges are the one thing that cannot be held in memory, and they must not keep an SOS from a full disk. */
+function applyWithoutNudges({ cache, session }: Parts, page: SyncPage, deviceId: string): Promise<void> {
+  return cache.writeOrHold(async (change) => {
+    const { cursor, session: stored } = change.docs;
+    const isOurs = stored?.deviceId === deviceId && session.identity?.deviceId === deviceId;
+    if (!isOurs || page.after === null || cursor?.epoch !== page.cursor.epoch) return;
+    const events = page.events.filter(({ seq, type }) => seq > cursor.seq && NEED_NO_NUDGES.has(type));
+    const context = laterPage(change, session.sealer);
+    await applyEvents(context, events, false);
+    for (const ping of page.pings ?? []) applyPing(context, ping);
+  });
+}
+
 function canJoin(first: SyncPage, next: SyncPage): boolean {
   const followsOn = first.after !== null && first.cursor.epoch === next.cursor.epoch && next.after === first.cursor.seq;
   return followsOn && !first.pings && first.events.length + next.events.length <= limits.eventsPerPage;
@@ -55,7 +77,12 @@ export function pageApplier(parts: Parts): Inbox['page'] {
       if (waiting === batch) waiting = null;
       return batch.page;
     };
-    const batch = { page, deviceId, applied: applyPage(parts, take, deviceId, asked) };
+    // The cursor stays where it was, so the whole page is fetched again.
+    const applied = applyPage(parts, take, deviceId, asked).catch(async (error: unknown): Promise<boolean> => {
+      await applyWithoutNudges(parts, take(), deviceId);
+      throw error;
+    });
+    const batch = { page, deviceId, applied };
     waiting = batch;
     return batch.applied;
   };
@@ -73,10 +100,6 @@ export async function rereadUnread({ cache, session }: Parts): Promise<void> {
   await cache.write((change) => {
     const { unread } = change.docs;
     change.docs.unread = [];
-    return applyEvents(
-      { change, sealer: session.sealer, isSnapshot: false, isFirst: false, isRewound: false },
-      unread,
-      false,
-    );
+    return applyEvents(laterPage(change, session.sealer), unread, false);
   });
 }

@@ -2,7 +2,7 @@ import type { RingingApi } from '../../api.ts';
 import type { Core } from '../../core.ts';
 import { enqueueCall } from '../../outbox/calls.ts';
 import { coalesced } from '../../tasks.ts';
-import { recordReceipts } from '../nudges/changes.ts';
+import { enqueueReceipts, recordReceipts } from '../nudges/changes.ts';
 import { startRing, stopRing } from './rings.ts';
 
 export function ringingApi({ cache, link, session, tasks, time }: Core): RingingApi {
@@ -11,14 +11,25 @@ export function ringingApi({ cache, link, session, tasks, time }: Core): Ringing
   // A burst of pushes would otherwise fetch the same backlog once each. What rings never waits for another fetch.
   const pullQuietly = coalesced(pull);
   return {
-    acknowledge: ({ id, round }) =>
-      cache.writeOrHold(async (change) => {
-        const nudge = await change.nudges.find(id);
-        if (nudge) recordReceipts(change, [nudge], 'acknowledged');
-        else stopRing(change, id, round);
-        if (change.docs.incomingSos[id]?.phase === 'active')
-          enqueueCall(change, 'confirm_sos', { sosId: id, silencedRound: round });
-      }),
+    async acknowledge({ id, round }) {
+      try {
+        await cache.writeOrHold(async (change) => {
+          const nudge = await change.nudges.find(id);
+          if (nudge) recordReceipts(change, [nudge], 'acknowledged');
+          else stopRing(change, id, round);
+          if (change.docs.incomingSos[id]?.phase === 'active')
+            enqueueCall(change, 'confirm_sos', { sosId: id, silencedRound: round });
+        });
+      } catch (error) {
+        if (cache.docs.rings[id]?.subject !== 'nudge') throw error;
+        // A full disk cannot note it on the nudge, but the ring still has to stop and the sender to know.
+        tasks.report(error);
+        await cache.writeOrHold((change) => {
+          stopRing(change, id, round);
+          enqueueReceipts(change, 'acknowledged', [id]);
+        });
+      }
+    },
     async handlePush({ subject, alert, id, round, to, deadline }) {
       if (to !== session.identity?.userId) return;
       if (subject !== 'test') return alert === 'normal' ? pullQuietly() : pull();

@@ -51,11 +51,13 @@ export class Ringer {
     const { cache, tasks } = this.#core;
     this.changes.emit();
     tasks.run(() =>
-      cache.write((change) => {
+      cache.write(async (change) => {
         for (const ring of Object.values(change.docs.rings)) {
           if (!keys.includes(keyOf(ring))) continue;
           stopRing(change, ring.id, ring.round);
-          if (ring.subject === 'nudge' && !ring.seen) change.journal.push({ type: 'nudge.missed', nudgeId: ring.id });
+          // One that this device has not alerted for yet is announced as missed when it can.
+          const wasAlerted = ring.subject === 'nudge' && (await change.nudges.find(ring.id))?.alerted;
+          if (wasAlerted && !ring.seen) change.journal.push({ type: 'nudge.missed', nudgeId: ring.id });
         }
       }),
     );
