@@ -163,6 +163,7 @@ test('a backup that is damaged or from a newer release is refused, with nothing 
   for (const [bad, reason] of cases) await expect(restoreBackup({ config, confirm }, bad), bad).rejects.toThrow(reason);
   const declined = restoreBackup({ config, confirm: () => Promise.reject(new Error('No')) }, file);
   await expect(declined).rejects.toThrow('No');
+  await expect(restoreBackup({ config, confirm, signal: AbortSignal.abort() }, file)).rejects.toThrow('aborted');
   expect(await world.dump()).toEqual(before);
 });
 

@@ -128,7 +128,7 @@ test('with the private Postgres, backup and restore work under a running server,
   const host = await startHost({ privatePostgres: true });
   const [ana, sam] = await host.circle('Ana', 'Sam');
   const file = join(host.folder, 'before.tar.gz');
-  expect((await run(host, 'backup', file)).stdout).toContain('Saved 2 accounts and 0 photos');
+  expect((await run(host, 'backup', file)).stdout).toContain('Saved 2 accounts and 0 media files');
   await host.circle('Newcomer');
   const watch = await sam.watch();
 

@@ -4,14 +4,13 @@ import { asHost, type SettingFlags, withServerCode, withSettingFlags } from '../
 import { counted, formatBytes, formatUtc } from '../show/amounts.ts';
 import { refused, wrongUsage } from '../terminal/failure.ts';
 import { examples } from '../terminal/help.ts';
-import { catchInterruption } from '../terminal/interruption.ts';
 import { note, type Output } from '../terminal/output.ts';
 import { ask, atTerminal } from '../terminal/prompt.ts';
 
 const CONFIRMATION = 'REPLACE';
 
 const holdings = ({ accounts, media }: { accounts: number; media: number }): string =>
-  `${counted(accounts, 'account')} and ${counted(media, 'photo or recording', 'photos and recordings')}`;
+  `${counted(accounts, 'account')} and ${counted(media, 'media file')}`;
 
 async function confirmReplacing(loss: string, given: string | undefined): Promise<void> {
   if (given === CONFIRMATION) return;
@@ -44,8 +43,7 @@ export function addBackupCommands(program: Command, output: Output): void {
     .argument('[file]', 'a new file, or a folder to put a dated one in', '.')
     .addHelpText('after', examples('nudge backup', 'nudge backup /mnt/backups --settings nudge.env'))
     .action(async (target: string, flags: SettingFlags) => {
-      const signal = catchInterruption();
-      const made = await asHost(flags, ({ backUp }, options) => backUp({ ...options, signal }, target));
+      const made = await asHost(flags, ({ backUp }, options) => backUp(options, target));
       await output.print(made, [
         `Saved ${holdings(made)} in ${made.file} (${formatBytes(made.bytes)}).`,
         "It holds email addresses and the server's secrets, so keep it private.",

@@ -18,6 +18,6 @@ export function addDoctorCommand(program: Command, output: Output): void {
       const findings = await withServerCode('failed', ({ examine }) => examine(env, note));
       await output.print(findings, findings.map(lineOf));
       const faults = findings.filter(({ state }) => state === 'broken').map(({ name }) => name);
-      if (faults.length > 0) throw refused('broken', `To put right: ${faults.join(', ')}.`);
+      if (faults.length > 0) throw refused('failed', `Put right what is marked BROKEN: ${faults.join(', ')}.`);
     });
 }

@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { parseEnv } from 'node:util';
 import type * as Server from '@nudge/server';
 import type { Command } from 'commander';
-import { messageOf, refused } from '../terminal/failure.ts';
+import { messageOf, notDoneYet, refused } from '../terminal/failure.ts';
+import { catchInterruption } from '../terminal/interruption.ts';
 import { note } from '../terminal/output.ts';
 
 export interface SettingFlags {
@@ -51,11 +52,14 @@ export async function withServerCode<Result>(
   }
 }
 
-export function asHost<Result>(
+/** Ctrl-C lets the work undo itself and stop a Postgres that it started. */
+export async function asHost<Result>(
   flags: SettingFlags,
   work: (server: typeof Server, options: Server.HostOptions) => Promise<Result>,
 ): Promise<Result> {
-  return withServerCode('failed', async (server) =>
-    work(server, { config: server.readConfig(await environmentOf(flags)), onProgress: note }),
-  );
+  const signal = catchInterruption();
+  const env = await environmentOf(flags);
+  return withServerCode('failed', (server) =>
+    work(server, { config: server.readConfig(env), onProgress: note, signal }),
+  ).catch((error) => Promise.reject(error.name === 'AbortError' ? notDoneYet('Stopped. Nothing was changed.') : error));
 }

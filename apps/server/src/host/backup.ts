@@ -83,7 +83,7 @@ async function chooseFile(target: string): Promise<string> {
 }
 
 /** Writes the database as of one moment, and its media, to the file `target` or to a dated one in that folder. */
-export async function backUp(options: HostOptions & { signal?: AbortSignal }, target: string): Promise<BackupResult> {
+export async function backUp(options: HostOptions, target: string): Promise<BackupResult> {
   const result = { file: await chooseFile(target), bytes: 0, accounts: 0, media: 0, missingMedia: 0 };
   const store = await openMediaStore(options.config);
   await withConnection(options, async (db) => {

@@ -13,6 +13,8 @@ export interface HostConnection extends Queryable {
 export interface HostOptions {
   config: Config;
   onProgress?: (sentence: string) => void;
+  /** Stops a backup or a restore, with nothing changed. */
+  signal?: AbortSignal;
 }
 
 async function connect(url: string): Promise<HostConnection> {

@@ -31,6 +31,12 @@ export interface RestoreResult {
   kept: Record<keyof Withdrawals, number> | null;
 }
 
+interface Source {
+  file: string;
+  backup: Manifest;
+  signal?: AbortSignal;
+}
+
 /** The schema that holds the backup's tables until they take the place of the present ones. */
 const STAGED = 'nudge_restore';
 const DEADLOCK = '40P01';
@@ -52,7 +58,7 @@ async function countAccounts(db: HostConnection): Promise<number> {
 /** Loads the backup into tables of the shape that it was made with, and migrates those. Returns them. */
 async function stage(
   db: HostConnection,
-  { file, backup }: { file: string; backup: Manifest },
+  { file, backup, signal }: Source,
   saveBlob: (address: BlobAddress, bytes: Buffer) => Promise<void>,
 ): Promise<Table[]> {
   await db.query(`create schema ${STAGED}`);
@@ -65,6 +71,7 @@ async function stage(
   // The backup has its own copy of any row that a migration puts in.
   await db.query(`truncate ${ours.map(quoted)} cascade`);
   for await (const entry of readArchive(file)) {
+    signal?.throwIfAborted();
     const address = blobOf(entry);
     if (address) await saveBlob(address, entry.bytes);
     const table = backup.tables.find(({ name }) => name === tableOf(entry) && ours.includes(name));
@@ -118,13 +125,13 @@ async function removeUnlisted(db: HostConnection, store: MediaStore, blobs: Blob
   }
 }
 
-async function replaceAll(db: HostConnection, node: Context, file: string, backup: Manifest): Promise<RestoreResult> {
+async function replaceAll(db: HostConnection, node: Context, source: Source): Promise<RestoreResult> {
   const inThisTransaction: Database = { query: db.query, atomically: (work) => work(db), close: async () => {} };
   const context = { ...node, db: inThisTransaction, sosDb: inThisTransaction };
   const blobs: BlobAddress[] = [];
   await db.query('begin');
   try {
-    const tables = await stage(db, { file, backup }, (address, bytes) => {
+    const tables = await stage(db, source, (address, bytes) => {
       blobs.push(address);
       return node.mediaStore.write(address, Readable.from([bytes]), bytes.length);
     });
@@ -136,10 +143,11 @@ async function replaceAll(db: HostConnection, node: Context, file: string, backu
     await repeatWithdrawals(context, withdrawals);
     const accounts = await countAccounts(db);
     await wakeNodes(db);
+    source.signal?.throwIfAborted();
     await db.query('commit');
     const counts = Object.entries(withdrawals).map(([kind, found]) => [kind, found.length]);
     const kept = shared.length > 0 ? Object.fromEntries(counts) : null;
-    return { madeAt: backup.madeAt, accounts, media: blobs.length, kept };
+    return { madeAt: source.backup.madeAt, accounts, media: blobs.length, kept };
   } catch (error) {
     await db
       .query('rollback')
@@ -151,7 +159,7 @@ async function replaceAll(db: HostConnection, node: Context, file: string, backu
 
 /** Replaces the server's data with a backup's, in one transaction. Running nodes then send every device a snapshot. */
 export async function restoreBackup(options: RestoreOptions, file: string): Promise<RestoreResult> {
-  const { config, clock, confirm } = options;
+  const { config, clock, confirm, signal } = options;
   const backup = await inspectBackup(file);
   assertOwnsMedia(config);
   return withConnection({ ...options, create: true }, async (db) => {
@@ -161,7 +169,7 @@ export async function restoreBackup(options: RestoreOptions, file: string): Prom
     const onClose = (step: () => Promise<void>): void => void closers.unshift(step);
     try {
       const node = await createContext({ config, databaseUrl: db.url, features, overrides: { clock }, onClose });
-      return await replaceAll(db, node, file, backup);
+      return await replaceAll(db, node, { file, backup, signal });
     } finally {
       for (const close of closers) await close();
     }
