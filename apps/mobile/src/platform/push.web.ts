@@ -39,7 +39,8 @@ export async function askToNotify(): Promise<void> {
 
 function ownerOf(engine: Engine): Owner | null {
   const credential = engine.account.receiptCredential();
-  const { contacts, incomingRequests } = engine.getState();
+  const { session, contacts, incomingRequests } = engine.getState();
+  if (session === 'signed_out') return null;
   const names = Object.fromEntries([...contacts, ...incomingRequests].map((each) => [each.userId, each.displayName]));
   return credential && { ...credential, names, clockOffsetMs: engine.now() - clock.wallTime() };
 }
