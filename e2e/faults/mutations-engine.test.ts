@@ -93,3 +93,12 @@ test.each(rounds)('mutated pages, frames and replies never crash a device, and i
   await ben.restart();
   expect(ben.me.userId).toBe(ben.userId);
 });
+
+test('a page whose cursor is far ahead of the log does not make a device pass over what follows', async () => {
+  const { ana, ben } = await pair();
+  ben.network.rewriteReplies((json) => json.replace(/("cursor":\{[^}]*"seq":)\d+/, `$1${2 ** 31}`));
+  await ana.send(ben, 'First');
+  ben.network.heal();
+  await ana.send(ben, 'Second');
+  expect((await texts(ben, ana)).sort()).toEqual(['First', 'Second']);
+});

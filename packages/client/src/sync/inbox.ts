@@ -33,6 +33,8 @@ function applyPage(
     const isSnapshot = page.after === null;
     const isSameEpoch = held?.epoch === page.cursor.epoch;
     if (page.after !== null && !(held && isSameEpoch && page.after <= held.seq)) return false;
+    // Far behind us, the fault may lie with our own cursor. Asking the server settles that, with a snapshot if so.
+    if (!isSnapshot && !page.more && (held?.seq ?? 0) - page.cursor.seq > limits.eventsPerPage) return false;
     // A snapshot is behind us either because the server lost history or because a newer page overtook it.
     if (isSnapshot && isBehind(page.cursor, held) && !isBehind(page.cursor, asked)) return true;
 
