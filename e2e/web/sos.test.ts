@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { MINUTE, SECOND } from '@nudge/protocol';
 import { expect, onTestFinished, test } from 'vitest';
 import { axeViolations, heard, openStage, phrase } from './harness/index.ts';
+import { startTileServer } from './harness/tiles.ts';
 
 const GREENWICH = { latitude: 51.4779, longitude: 0, accuracy: 8 };
 const located = { permissions: ['geolocation'], geolocation: GREENWICH };
@@ -16,18 +15,6 @@ async function circle(stage) {
   await ada.engine.circle.update(cam.userId, { isEmergency: true });
   await ada.until((state) => state.outboxCount === 0);
   return { ada, cam, dee };
-}
-
-async function startTileServer() {
-  const requests = [];
-  const server = createServer((request, response) => {
-    requests.push(request.url);
-    response.setHeader('content-type', 'image/svg+xml');
-    response.end('<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>');
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close());
-  return { origin: `http://127.0.0.1:${server.address().port}`, requests };
 }
 
 test('a hold of 2 s does nothing and one of 3 s starts an SOS, which is followed until "I\'m safe"', async () => {
@@ -130,6 +117,7 @@ test('a finger that drifts still holds, and offline the screen says who has not 
 
 test("the map uses the host's tiles, an old position is marked, and a removal never reads as safe", async () => {
   const tiles = await startTileServer();
+  onTestFinished(tiles.close);
   const env = { NUDGE_MAP_TILES_URL: `${tiles.origin}/{z}/{x}/{y}.svg`, NUDGE_MAP_ATTRIBUTION: '<b>Test</b> tiles' };
   const stage = await openStage({ env, allowedOrigins: [tiles.origin] });
   const { ada, ...people } = await circle(stage);

@@ -44,7 +44,7 @@ export function Shell({ theme, children }: { theme: Theme; children: ReactNode }
           offset={BELOW_HEADER}
           mobileOffset={BELOW_HEADER}
           dir={direction}
-          containerAriaLabel={t('Notices')}
+          customAriaLabel={t('Notices')}
           toastOptions={{ style: toastStyle }}
         />,
         document.body,

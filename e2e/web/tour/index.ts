@@ -1,0 +1,59 @@
+import { join } from 'node:path';
+import type { Theme } from '@nudge/protocol';
+import { Stage, type VisitOptions } from '../harness/stage.ts';
+import { startTileServer } from '../harness/tiles.ts';
+import { firstRun, obstacles, settings } from './account.ts';
+import { circle, contactMenu } from './circle.ts';
+import { gatherFamily } from './family.ts';
+import { ringing, thread } from './nudges.ts';
+import { checkIn, incomingSos, ownSos } from './sos.ts';
+import { type Look, Tour } from './tour.ts';
+
+export type { Pose } from './tour.ts';
+
+export interface TourOptions extends VisitOptions {
+  themes?: readonly Theme[];
+  /** The browser's text size, where 1 is its default. */
+  textScale?: number;
+}
+
+const MAP_CREDIT = 'Test tiles';
+const STOPPED_AT = join(import.meta.dirname, '../../output/failures/tour.png');
+
+async function walk(tour: Tour): Promise<void> {
+  const phone = await firstRun(tour);
+  const family = await gatherFamily(tour, phone);
+  await circle(tour, phone, family);
+  await thread(tour, phone, family);
+  await contactMenu(tour);
+  await tour.sam.goHome();
+  await ringing(tour, phone, family);
+  await settings(tour);
+  await ownSos(tour, phone, family);
+  await incomingSos(tour, family);
+  await checkIn(tour);
+  await obstacles(tour, phone);
+}
+
+/** Poses every screen and important state, through a real server and real engines, and calls `look` at each. */
+export async function takeTour(options: TourOptions, look: Look): Promise<void> {
+  const { themes = ['sunrise'], textScale = 1, ...visit } = options;
+  const tiles = await startTileServer();
+  const stage = await Stage.open({
+    allowedOrigins: [tiles.origin],
+    env: { NUDGE_MAP_TILES_URL: `${tiles.origin}/{z}/{x}/{y}.svg`, NUDGE_MAP_ATTRIBUTION: MAP_CREDIT },
+    browserArgs: [`--blink-settings=defaultFontSize=${16 * textScale}`],
+  });
+  try {
+    const sam = await stage.visit(visit);
+    const tour = new Tour(stage, sam, themes, look);
+    tour.typed(MAP_CREDIT);
+    await walk(tour);
+  } catch (error) {
+    await stage.visitors[0]?.page.screenshot({ path: STOPPED_AT });
+    throw error;
+  } finally {
+    tiles.close();
+    await stage.close();
+  }
+}
