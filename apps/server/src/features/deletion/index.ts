@@ -1,7 +1,7 @@
 import type { SyncEvent } from '@nudge/protocol';
 import type { EventReader, Feature, Handler } from '../../feature.ts';
 import { eraseEvents, type Transaction, transact } from '../../infra/db/transaction.ts';
-import { acquaintanceIds, contactIds, removeContact } from '../circle/index.ts';
+import { acquaintanceIds, contactIds } from '../circle/index.ts';
 
 /** The same transaction, except that it writes nothing for the user and nothing that names them. */
 function without(userId: string, tx: Transaction): Transaction {
@@ -29,7 +29,10 @@ async function erasePushes(tx: Transaction, userId: string): Promise<void> {
 async function deleteUser(tx: Transaction, userId: string): Promise<void> {
   const { features, hash, hub, rateLimits } = tx.context;
   const otherIds = await acquaintanceIds(tx, userId);
-  for (const contactId of await contactIds(tx, userId)) await removeContact(tx, userId, contactId);
+  // The connections' own rows go with the user's.
+  for (const contactId of await contactIds(tx, userId)) {
+    for (const feature of features) await feature.onConnectionEnded?.(tx, userId, contactId);
+  }
   for (const feature of features) await feature.onUserDeleted?.(tx, userId, otherIds);
 
   await erasePushes(tx, userId);

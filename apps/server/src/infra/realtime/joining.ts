@@ -35,10 +35,12 @@ export function createJoining(context: Context): (subscriber: Subscriber) => Pro
     if (cursor?.epoch === epoch && cursor.seq === head) {
       return { after: head, cursor, events: [], more: false, pings, now: toTimestamp(context.clock.now()) };
     }
-    return inTurn(() => {
+    const page = await inTurn(() => {
       if (!subscriber.isOpen) throw new PagerError('unavailable');
-      return readPage(context, caller, cursor, { withPings: true });
+      // Few have any pings. An SOS that is shared from now on brings its update in its event.
+      return readPage(context, caller, cursor, { withPings: pings.length > 0 });
     });
+    return { ...page, pings: page.pings ?? [] };
   }
 
   return async (subscriber) => {
