@@ -4,6 +4,7 @@ const { AppState } = require('react-native');
 const phone = {
   pushToken: '',
   permission: 'undetermined',
+  isSilenced: false,
   status: {
     ringChannel: true,
     noticeChannel: true,
@@ -53,6 +54,7 @@ phone.ringing = {
   dismiss: jest.fn(),
   setIcon: jest.fn(async () => {}),
   canNotify: () => phone.permission === 'granted',
+  isSilenced: () => phone.isSilenced,
   status: async () => phone.status,
   acknowledgements: () => phone.acknowledgements,
   forgetAcknowledgement({ id }) {

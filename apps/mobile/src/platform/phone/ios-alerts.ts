@@ -6,6 +6,7 @@ import { reportError } from '../errors';
 import { isInFront } from '../front';
 import { showInApp } from '../in-app-notices';
 import { ringSounds } from '../sound-files';
+import { holdAudioMode } from './audio-mode';
 import { scheduleSosReminders } from './reminders';
 
 const VIBRATION_PAUSES_MS = [0, 200, 400];
@@ -15,6 +16,7 @@ let ringer: { sound: Ring['sound']; stop: Cancel } | undefined;
 
 function startRinger(sound: Ring['sound']): Cancel {
   const player = createAudioPlayer(ringSounds[sound]);
+  const releaseMode = holdAudioMode();
   let stopped = false;
   player.loop = true;
   setAudioModeAsync({ playsInSilentMode: true })
@@ -23,6 +25,7 @@ function startRinger(sound: Ring['sound']): Cancel {
   Vibration.vibrate(VIBRATION_PAUSES_MS, true);
   return () => {
     stopped = true;
+    releaseMode();
     Vibration.cancel();
     player.pause();
     player.release();

@@ -2,12 +2,14 @@ import type { Cancel } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { createMediaUri } from '../media-uri';
+import { holdAudioMode } from '../phone/audio-mode';
 import { type PlaybackListener, PROGRESS_EVERY_MS } from './playback';
 
 /** Plays until cancelled, which also takes the recording off the disk. */
 export function playVoice(bytes: Uint8Array, fromMs: number, listener: PlaybackListener): Cancel {
   const media = createMediaUri(bytes, 'audio/mp4');
   const player = createAudioPlayer(media.uri, { updateInterval: PROGRESS_EVERY_MS });
+  const releaseMode = holdAudioMode();
   let phase: 'loading' | 'started' | 'cancelled' = 'loading';
 
   async function start(): Promise<void> {
@@ -26,6 +28,7 @@ export function playVoice(bytes: Uint8Array, fromMs: number, listener: PlaybackL
 
   return () => {
     phase = 'cancelled';
+    releaseMode();
     subscription.remove();
     player.pause();
     player.release();

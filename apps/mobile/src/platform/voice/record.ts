@@ -2,6 +2,7 @@ import { limits, SECOND } from '@nudge/protocol';
 import {
   AudioModule,
   AudioQuality,
+  type AudioRecorder,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -10,6 +11,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { t } from '@/locale';
 import { DeviceError } from '../device-error';
+import { holdAudioMode } from '../phone/audio-mode';
 import { levelOf, type Recorder, type Recording, voiceFormat } from './recorder';
 
 const options = {
@@ -22,14 +24,23 @@ const options = {
     : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
 };
 
-export async function startRecording(): Promise<Recorder> {
-  if (!(await requestRecordingPermissionsAsync()).granted) {
-    throw new DeviceError(t('Urgent Nudge may not use the microphone. Allow it in the phone’s settings.'), true);
-  }
+async function openRecorder(): Promise<AudioRecorder> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   const recorder = new AudioModule.AudioRecorder(options);
   await recorder.prepareToRecordAsync();
   recorder.record({ forDuration: limits.voiceMs / SECOND });
+  return recorder;
+}
+
+export async function startRecording(): Promise<Recorder> {
+  if (!(await requestRecordingPermissionsAsync()).granted) {
+    throw new DeviceError(t('Urgent Nudge may not use the microphone. Allow it in the phone’s settings.'), true);
+  }
+  const releaseMode = holdAudioMode();
+  const recorder = await openRecorder().catch((error: unknown) => {
+    releaseMode();
+    throw error;
+  });
   // The recorder's own count returns to 0 once it has stopped at the limit or for a phone call.
   let recordedMs = 0;
 
@@ -46,6 +57,7 @@ export async function startRecording(): Promise<Recorder> {
       await recorder.stop();
       return { bytes: await file.bytes(), durationMs: Math.round(recordedMs) };
     } finally {
+      releaseMode();
       if (file.exists) file.delete();
       recorder.release();
       // While recording is allowed, an iPhone plays everything quietly.
