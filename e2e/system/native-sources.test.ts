@@ -128,3 +128,10 @@ test('the ledger imports no Android, and no native code reads the phone’s date
   expect(allKotlin).not.toMatch(/currentTimeMillis|\bDate\(|Instant\.now/);
   expect(allSwift).not.toMatch(/\bDate\(\)|Date\.now/);
 });
+
+test('the notification extension declares the file dates that the ledger reads, as the App Store demands', () => {
+  expect(allSwift).toContain('creationDateKey');
+  expect(only(sources('targets/PagerNotifications/*.xcprivacy'), /./)).toMatch(
+    /CategoryFileTimestamp<[\s\S]*>C617\.1</,
+  );
+});
