@@ -37,7 +37,7 @@ const checks: Check[] = [
   { name: 'lint', commands: [{ argv: [installedTool('biome'), 'check', '--error-on-warnings'] }] },
   {
     name: 'types',
-    commands: [...workspaces, 'apps/mobile/web', 'bench', 'e2e', 'scripts'].map((folder) => ({
+    commands: [...workspaces, 'apps/mobile/scripts', 'apps/mobile/web', 'bench', 'e2e', 'scripts'].map((folder) => ({
       argv: [installedTool('tsc'), '-p', folder],
     })),
   },
