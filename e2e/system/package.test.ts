@@ -9,6 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startHost } from '../acceptance/command/host.ts';
 
 const ROOT = join(import.meta.dirname, '../..');
+const WEB_BUILD = 'apps/mobile/dist';
 const HEIC = join(ROOT, 'apps/cli/src/input/testing/turned.heic');
 // What `npm test` tells its children about this checkout must not reach an install elsewhere.
 const env = Object.fromEntries(
@@ -29,13 +30,16 @@ async function repositoryOfCheckout(folder) {
   for (const file of stdout.split('\0').filter((each) => each && existsSync(join(ROOT, each)))) {
     await cp(join(ROOT, file), join(folder, file));
   }
+  // The checkout's web build goes along, since making it again would double the test's time. It is stamped with its
+  // sources, so the install makes it again if they differ.
+  if (existsSync(join(ROOT, WEB_BUILD))) await cp(join(ROOT, WEB_BUILD), join(folder, WEB_BUILD), { recursive: true });
   return commit(folder);
 }
 
 /** Returns the new repository's URL. */
 async function commit(folder) {
   await run(folder, 'git', 'init', '-q');
-  await run(folder, 'git', 'add', '.');
+  await run(folder, 'git', 'add', '--force', '.');
   await run(folder, 'git', '-c', 'user.name=Test', '-c', 'user.email=test@example.org', 'commit', '-qm', 'The tree');
   return `git+${pathToFileURL(folder)}`;
 }
