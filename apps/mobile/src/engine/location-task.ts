@@ -9,8 +9,9 @@ import { getEngine } from './engine';
 let syncedAt = Number.NEGATIVE_INFINITY;
 
 async function takePositions(positions: readonly LocationObject[]): Promise<void> {
-  // Opening the engine resumes the tracking of an active SOS, and ends any other.
   const engine = await getEngine();
+  // Without a screen nothing else connects, which is what resumes the tracking of an active SOS and ends any other.
+  engine.connect();
   const newest = positions.at(-1);
   if (newest) reportPosition(newest);
 
