@@ -81,5 +81,6 @@ export async function ringing(tour: Tour, phone: Counterpart, { Maya, Dad }: Fam
   await sam.testId('incoming-urgent').waitFor({ state: 'detached' });
   await tour.pose('urgent-in-thread', sam.button('Acknowledge'));
   await tour.press('Acknowledge');
+  await sam.button('Acknowledge').waitFor({ state: 'detached' });
   await sam.goHome();
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
 import { CANVAS, type Shape } from './shapes';
+import { G, Path, Svg } from './vector';
 
 function draw(shape: Shape, key: number): ReactElement {
   if ('d' in shape) return <Path key={key} {...shape} strokeLinecap="round" strokeLinejoin="round" />;

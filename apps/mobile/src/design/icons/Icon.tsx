@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { direction } from '@/locale';
+import { Path, Svg } from '../art/vector';
 import { useTheme } from '../ThemeProvider';
 import type { ColorRole } from '../themes';
 import { directionalIcons, type IconName, iconPaths } from './paths';
