@@ -68,8 +68,8 @@ function createProgram(): Command {
 }
 
 export async function run(): Promise<void> {
-  // The reader has gone, as after `nudge watch | head -1`. What it did not get is not reported as delivered.
-  process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+  // A reader that has gone must not end the work halfway: `nudge sos start 2>&1 | head -1` still starts the SOS.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   try {
     await createProgram().parseAsync();
   } catch (error) {

@@ -85,6 +85,13 @@ export class NudgeProcess {
     return this.until(() => this.values.find(matches));
   }
 
+  /** Stops reading its output, as `| head` does. */
+  closePipes(): this {
+    this.child.stdout.destroy();
+    this.child.stderr.destroy();
+    return this;
+  }
+
   type(keys: string): void {
     this.child.stdin.write(keys);
   }

@@ -27,10 +27,25 @@ test('an SOS reaches the emergency contact, who responds, and ends with "I\'m sa
   expect(watch.values.map(({ type }) => type)).toEqual(['ready', 'sos.alert', 'sos.resolved']);
 });
 
+test('with nobody reading its output, a command still does its work and exits with the truth', async () => {
+  const host = await startHost();
+  const [ana, ben] = await host.circle('Ana', 'Ben');
+  const unread = async (shell, ...args) => (await shell.start(args).closePipes().ended).code;
+
+  expect(await unread(ana, 'send', 'Ben', 'Smoke alarm', '--wait', '0.1')).toBe(3);
+  expect(await Promise.all([unread(ben, 'waiting'), unread(ben, 'watch')])).toEqual([0, 0]);
+  expect(await ana.json('waiting')).toMatchObject([{ state: 'sent' }]);
+
+  expect(await unread(ana, 'sos', 'start', 'Fell')).toBe(0);
+  expect(await ben.json('sos', 'status')).toMatchObject({ incoming: [{ message: 'Fell', state: 'active' }] });
+});
+
 test('a check-in can be extended and answered', async () => {
   const host = await startHost();
   const [ana] = await host.circle('Ana', 'Cleo');
-  const { dueAt } = await ana.json('check-in', 'start', '45m', 'Walking home');
+  const started = await ana.start(['check-in', 'start', '45m', '-', '--json'], { stdin: 'Walking home\n' }).ended;
+  const { dueAt, message } = JSON.parse(started.stdout);
+  expect(message).toBe('Walking home');
   const extended = await ana.json('check-in', 'extend', '15m');
   expect(Date.parse(extended.dueAt) - Date.parse(dueAt)).toBe(15 * 60_000);
   expect(await ana.json('check-in', 'ok')).toBeNull();

@@ -3,13 +3,14 @@ import { PagerError } from '@nudge/protocol';
 import type { Command } from 'commander';
 import { DEFAULT_SOS_MESSAGE, type Device, warnIfOffline, withDevice } from '../device/open.ts';
 import { submit } from '../device/submit.ts';
+import { readText } from '../input/text.ts';
 import { parseDuration, parseTimeOfDay } from '../input/time.ts';
 import { checkInJson, checkInLine } from '../show/sos.ts';
 import { refused } from '../terminal/failure.ts';
 import { examples } from '../terminal/help.ts';
 import { note, type Output } from '../terminal/output.ts';
 
-const MESSAGE_HELP = 'what your circle reads if you miss it';
+const MESSAGE_HELP = 'what your circle reads if you miss it; - reads stdin';
 
 function refuseIfMissed(engine: Engine): void {
   if (!engine.getState().ownSos?.missedCheckIn) return;
@@ -27,7 +28,7 @@ export function addCheckInCommands(program: Command, output: Output): void {
     when: Parameters<Engine['checkIn']['start']>[0],
     words: string[],
   ): Promise<void> {
-    await engine.checkIn.start(when, words.join(' ').trim() || me.sosPreset || DEFAULT_SOS_MESSAGE);
+    await engine.checkIn.start(when, (await readText(words)).trim() || me.sosPreset || DEFAULT_SOS_MESSAGE);
     if (!engine.getState().contacts.some((contact) => contact.inSos)) {
       note('Nobody would be alerted: your circle has no one who gets your SOS.');
     }

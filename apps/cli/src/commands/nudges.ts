@@ -29,7 +29,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
   async function printList(device: Device, nudges: NudgeView[], whenEmpty: string): Promise<void> {
     const { engine } = device;
     warnIfOffline(device);
-    await output.print(
+    await output.show(
       nudges.map((nudge) => nudgeJson(engine, nudge)),
       nudges.length === 0 ? whenEmpty : nudges.map((nudge) => nudgeLine(engine, nudge)),
     );

@@ -174,7 +174,7 @@ export function addSosCommands(program: Command, output: Output): void {
         ];
         warnIfOffline(device);
         const json = { own: ownSos && ownSosJson(engine, ownSos), incoming: incomingSos.map(incomingSosJson) };
-        await output.print(json, lines.length > 0 ? lines : 'No SOS is active.');
+        await output.show(json, lines.length > 0 ? lines : 'No SOS is active.');
         for (const { id, phase } of incomingSos) if (phase === 'active') await engine.sos.markDelivered(id);
         await flushReceipts(device);
       }),

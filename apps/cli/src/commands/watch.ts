@@ -44,7 +44,7 @@ async function watch(engine: Engine, output: Output): Promise<void> {
   engine.connect();
   const online = await engine.sync();
   const me = requireSignIn(engine);
-  await output.print({ type: 'ready', ...personJson(me), online }, `Watching as ${nameAndId(me)}. Ctrl-C stops.`);
+  await output.show({ type: 'ready', ...personJson(me), online }, `Watching as ${nameAndId(me)}. Ctrl-C stops.`);
   const backlog = await backlogOf(engine);
   const sosIds = backlog.flatMap((happening) => (happening.type === 'sos.alert' ? happening.sos.id : []));
   pending = [...backlog, ...pending.filter((heard) => heard.type !== 'sos.alert' || !sosIds.includes(heard.sos.id))];

@@ -1,7 +1,7 @@
 import { isPagerError } from '@nudge/protocol';
 import { CommanderError } from 'commander';
 import { formatSpan } from '../show/time.ts';
-import { note } from './output.ts';
+import { note, ReaderGone } from './output.ts';
 
 const REFUSED = 1;
 const WRONG_USAGE = 2;
@@ -40,6 +40,7 @@ function asFailure(error: unknown): CommandFailure {
 /** Says what went wrong, and returns the exit code. */
 export function reportFailure(error: unknown): number {
   if (error instanceof CommanderError) return error.exitCode === 0 ? 0 : WRONG_USAGE;
+  if (error instanceof ReaderGone) return 0;
   const failure = asFailure(error);
   note([failure.message, ...failure.details]);
   return failure.exitCode;

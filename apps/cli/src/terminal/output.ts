@@ -18,6 +18,9 @@ export function note(lines: Lines): void {
   process.stderr.write(toText(lines, process.stderr));
 }
 
+/** The reader of stdout has gone, as after `nudge watch | head -1`. */
+export class ReaderGone extends Error {}
+
 /** The only way to stdout, so that no name or text reaches a terminal unescaped. */
 export class Output {
   private readonly wantsJson: () => boolean;
@@ -26,10 +29,22 @@ export class Output {
     this.wantsJson = wantsJson;
   }
 
-  /** Resolves once it is written, which is when a nudge in it counts as shown. */
-  print(json: unknown, lines: Lines): Promise<void> {
+  /** A command's work and exit code are the same whether or not anyone reads this. */
+  async print(json: unknown, lines: Lines): Promise<void> {
+    await this.show(json, lines).catch((error: unknown) => {
+      if (!(error instanceof ReaderGone)) throw error;
+    });
+  }
+
+  /** For what then counts as delivered: it resolves once it is written, and ends the command if nobody reads. */
+  show(json: unknown, lines: Lines): Promise<void> {
     const text = this.wantsJson() ? `${inertJson(json)}\n` : toText(lines, process.stdout);
-    return new Promise((resolve, reject) => process.stdout.write(text, (error) => (error ? reject(error) : resolve())));
+    return new Promise((resolve, reject) =>
+      process.stdout.write(text, (error?: NodeJS.ErrnoException | null) => {
+        if (!error) resolve();
+        else reject(error.code === 'EPIPE' ? new ReaderGone() : error);
+      }),
+    );
   }
 
   bell(): void {

@@ -21,7 +21,7 @@ export class Printer {
     if (happening.type === 'nudge.received' && !this.isFirst(happening.nudge.id)) return;
     if (happening.type === 'nudge.status' && !this.isNews(happening.nudge)) return;
     const { json, lines } = showHappening(this.engine, happening);
-    await this.output.print({ type: happening.type, ...json }, lines);
+    await this.output.show({ type: happening.type, ...json }, lines);
     if (happening.type === 'sos.alert') await this.engine.sos.markDelivered(happening.sos.id);
     if (happening.type === 'nudge.received') {
       this.output.bell();
