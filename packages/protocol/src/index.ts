@@ -20,6 +20,7 @@ export * from './sealing/safety-number.ts';
 export * from './sealing/schemas.ts';
 export * from './sealing/sodium.ts';
 export * from './sos/emergency-numbers.ts';
+export * from './sos/position.ts';
 export * from './sos/reminders.ts';
 export * from './sos/schedule.ts';
 export * from './sos/schemas.ts';

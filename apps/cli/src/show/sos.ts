@@ -1,5 +1,5 @@
 import type { CheckInView, Engine, IncomingSos, OwnSos, SosRecipientView } from '@nudge/client';
-import { type Position, timings, toTimestamp } from '@nudge/protocol';
+import { coordinatesOf, isStale, type Position, toTimestamp } from '@nudge/protocol';
 import { contactOf } from './nudges.ts';
 import { nameOf } from './people.ts';
 import { formatSpan, formatTime } from './time.ts';
@@ -24,8 +24,8 @@ export function positionText(position: Position | null, now: number): string {
   if (!position) return 'Location unavailable';
   const age = now - position.takenAt;
   const accuracy = position.accuracyM === null ? '' : ` within ${Math.round(position.accuracyM)} m`;
-  const stale = age > timings.positionStaleAfter ? ' (old position)' : '';
-  return `${position.latitude.toFixed(5)}, ${position.longitude.toFixed(5)}${accuracy}, ${formatSpan(age)} ago${stale}`;
+  const stale = isStale(position, now) ? ' (old position)' : '';
+  return `${coordinatesOf(position).join(', ')}${accuracy}, ${formatSpan(age)} ago${stale}`;
 }
 
 export function incomingSosLines(sos: IncomingSos, now: number): string[] {

@@ -1,11 +1,10 @@
-import { type Position, SECOND } from '@nudge/protocol';
+import { isStale, type Position, SECOND } from '@nudge/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, space } from '@/design';
 import { useNow } from '@/engine';
 import { PositionMap } from './Map';
 import { PositionFacts } from './PositionFacts';
-import { isStale } from './position';
 
 interface Props {
   position: Position;

@@ -1,11 +1,10 @@
-import { type Position, SECOND } from '@nudge/protocol';
+import { coordinatesOf, isStale, type Position, SECOND } from '@nudge/protocol';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, space, Tag, Text, toast } from '@/design';
 import { useNow } from '@/engine';
 import { formatAge, formatClock, isolate, t } from '@/locale';
-import { coordinatesOf, isStale } from './position';
 
 function accuracyOf({ accuracyM }: Position): string {
   if (accuracyM === null) return t('Accuracy unknown');

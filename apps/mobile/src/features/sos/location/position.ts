@@ -1,15 +1,4 @@
-import { type Position, timings } from '@nudge/protocol';
-
-/** About a metre. Always in Western digits with a point, since people read them out and paste them into maps. */
-const DECIMALS = 5;
-
-export const coordinatesOf = ({ latitude, longitude }: Position): [string, string] => [
-  latitude.toFixed(DECIMALS),
-  longitude.toFixed(DECIMALS),
-];
-
-export const isStale = (position: Position, now: number): boolean =>
-  now - position.takenAt > timings.positionStaleAfter;
+import { coordinatesOf, type Position } from '@nudge/protocol';
 
 export function mapsLink(position: Position, platform: string): string {
   const [latitude, longitude] = coordinatesOf(position);

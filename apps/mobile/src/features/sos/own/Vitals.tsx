@@ -1,9 +1,9 @@
 import type { OwnSos } from '@nudge/client';
+import { isStale } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, space, Text } from '@/design';
 import { formatTimer, t } from '@/locale';
-import { isStale } from '../location/position';
 
 /** On the SOS's red: how long it has run, and whether a fresh position is getting through. */
 export function Vitals({ sos, now, cutOff }: { sos: OwnSos; now: number; cutOff: boolean }): ReactElement {
