@@ -1,8 +1,9 @@
 import { type Engine, openEngine } from '@nudge/client';
 import { engineOptions } from '@/platform/device';
 import { reportError } from '@/platform/errors';
+import { follow } from '@/platform/follow';
 import { openPorts } from '@/platform/ports';
-import { forgetAccountPreferences, reloadPreferences } from '@/platform/preferences';
+import { keepPreferencesOf, reloadPreferences } from '@/platform/preferences';
 
 let opening: Promise<Engine> | undefined;
 const companions: ((engine: Engine) => void)[] = [];
@@ -15,12 +16,11 @@ export function onEngineOpened(companion: (engine: Engine) => void): void {
 async function open(): Promise<Engine> {
   const engine = await openEngine(await openPorts(), engineOptions());
   reloadPreferences();
-  let userId = engine.getState().me?.userId;
-  engine.subscribe(() => {
-    const previous = userId;
-    userId = engine.getState().me?.userId;
-    if (previous !== undefined && previous !== userId) forgetAccountPreferences();
-  });
+  follow(
+    engine,
+    ({ me }) => [me?.userId],
+    async () => keepPreferencesOf(engine.getState().me?.userId ?? null),
+  );
   for (const companion of companions) {
     try {
       companion(engine);

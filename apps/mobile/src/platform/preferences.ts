@@ -3,6 +3,8 @@ import { loadPreferences, savePreferences } from './preferences-storage';
 
 // Small values that stay on this device. They are wiped at sign-out, unless the key starts with `device.`.
 
+const OWNER = 'owner';
+
 let loaded: Record<string, string> | undefined;
 const listeners = new Set<() => void>();
 
@@ -33,8 +35,13 @@ export function reloadPreferences(): void {
   for (const listener of listeners) listener();
 }
 
-export function forgetAccountPreferences(): void {
-  replace(Object.fromEntries(Object.entries(all()).filter(([key]) => key.startsWith('device.'))));
+/** Wipes another account's values. Their owner is stored with them, since the app may be killed during a sign-out. */
+export function keepPreferencesOf(userId: string | null): void {
+  const owner = getPreference(OWNER);
+  if (owner !== null && owner !== userId) {
+    replace(Object.fromEntries(Object.entries(all()).filter(([key]) => key.startsWith('device.'))));
+  }
+  setPreference(OWNER, userId);
 }
 
 export function onPreferenceChange(listener: () => void): Cancel {
