@@ -75,6 +75,35 @@ test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the s
   expect(await axeViolations(sam.page)).toEqual([]);
   expect(await sam.field('Nudge').inputValue()).toBe('Still here');
   expect(await sam.button('Photo to send').count()).toBe(0);
+
+  const network = await sam.context.newCDPSession(sam.page);
+  const limitUploads = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  await limitUploads(4000);
+  await choose(sam, 'IMG_1.jpeg', sideways);
+  await sam.button('Photo to send').waitFor();
+  await sam.button('Send').click();
+  const progress = sam.role('progressbar', 'Uploading');
+  await expect.poll(async () => Number(await progress.getAttribute('aria-valuenow'))).toBeGreaterThan(0);
+  await limitUploads(-1);
+  await expectStatus(nudgeWith(sam, 'Still here'), 'Delivered');
+  expect(await progress.count()).toBe(0);
+
+  await stage.server.sql('update media set bytes = 2000000000');
+  await sam.field('Nudge').fill('No room');
+  await choose(sam, 'logo.png', seeThrough);
+  await sam.button('Photo to send').waitFor();
+  await sam.button('Send').click();
+  const refused = nudgeWith(sam, 'No room');
+  await expectStatus(refused, 'Not sent');
+  await sam.text('You have used all your space').waitFor();
+  await sam.button('Discard').click();
+  await refused.waitFor({ state: 'detached' });
 });
 
 test('an urgent photo is only named while it rings, opens full size in the thread and is released after', async () => {
