@@ -39,6 +39,7 @@ export function PrivacyScreen(): ReactElement {
           t(
             'They see when their nudges were delivered, seen and acknowledged, whether they may ring you, when you add a device, and your ring level unless you hide it. They never see when you were last online.',
           ),
+          t('When you respond to an SOS, the others who were alerted see your name.'),
         ]}
       />
       <Topic
@@ -46,13 +47,21 @@ export function PrivacyScreen(): ReactElement {
         title={t('The server and its host')}
         facts={[
           t(
-            'Your email address, name, photo and settings, your devices, when they connect and from which network address.',
+            'Your email address or Apple identity, name, photo and settings, your devices, when they connect and from which network address.',
           ),
           t('Who is in your circle and how you marked them, whom you blocked, and the reports that you send.'),
-          t('Who nudged whom and when, the kind and rough size, whether it was urgent, and when it was seen.'),
+          t('Who nudged whom and when, the kind and rough size, whether it was urgent, and how far it got.'),
           t(
             'When you start an SOS or a check-in timer, who is alerted and who responds. Never what you wrote or where you are.',
           ),
+          t('When you delete your account, it keeps your retired pager ID and any reports about it.'),
+          ...(Platform.OS === 'web'
+            ? [
+                t(
+                  'In a browser the app itself comes from the server, so a dishonest host could change it to read along.',
+                ),
+              ]
+            : []),
         ]}
       />
       <Topic
@@ -60,7 +69,7 @@ export function PrivacyScreen(): ReactElement {
         title={t('Push and email services')}
         facts={[
           t(
-            'Apple, Google or your browser’s maker wakes your device. They can see when, whether it is urgent or an SOS, and random ids for the nudge and its sender. They get no names and no content.',
+            'Apple, Google or your browser’s maker wakes your device. They can see when, whether it is urgent or an SOS, and random ids for the nudge, its sender and you. They get no names and no content.',
           ),
           t('Your host’s email service carries your sign-in codes.'),
         ]}
