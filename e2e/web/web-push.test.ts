@@ -71,10 +71,22 @@ test('with no tab open, a push names its sender, counts as delivered, and can be
   await expect
     .poll(() => stage.server.sql('select silenced_round = round as silenced, responded_at from sos_recipients'))
     .toEqual([{ silenced: true, responded_at: null }]);
+
+  const fourth = await sam.nudge(maya, 'Look at this', { urgent: true });
+  await worker.deliver(await pushFor(fourth, 'urgent'));
+  await expect.poll(shown).toHaveLength(1);
+  await worker.click();
+  expect(await worker.windows()).toEqual([`/thread/${sam.userId}`]);
+  expect(await stateOf(fourth)).not.toBe('acknowledged');
+
+  await worker.actAsSafari();
+  await sam.engine.nudges.cancel(fourth);
+  await worker.deliver(await pushFor(fourth, 'stop'));
+  await expect.poll(shown).toMatchObject([{ title: 'Stopped ringing', actions: [], requireInteraction: false }]);
 });
 
 test('with a tab open, a push makes no second alert, and Acknowledge on the notification stops the ring', async () => {
-  const { sam, maya, worker, pushFor, stateOf, shown } = await subscribedBrowser();
+  const { stage, sam, maya, worker, pushFor, stateOf, shown } = await subscribedBrowser();
   await maya.face('Sam').waitFor();
   await maya.setHidden(true);
 
@@ -83,13 +95,21 @@ test('with a tab open, a push makes no second alert, and Acknowledge on the noti
   await worker.deliver(await pushFor(id, 'urgent'));
   await expect.poll(shown).toMatchObject([{ title: 'Urgent nudge from Sam', actions: ['Acknowledge'] }]);
 
+  // With the server gone, only the worker can tell the tab.
+  await stage.server.stop();
   await worker.click('acknowledge');
   await expect.poll(() => heard(maya.page)).toMatchObject({ looping: false, loopStartedAt: expect.any(Number) });
-  await expect.poll(() => stateOf(id)).toBe('acknowledged');
+  await stage.server.start();
+  await expect.poll(() => sam.engine.sync().then(() => stateOf(id))).toBe('acknowledged');
 
   await sam.nudge(maya, 'Thank you');
   await expect.poll(shown).toMatchObject([{ title: 'Nudge from Sam', body: 'Thank you' }]);
+  await worker.click();
+  await maya.page.waitForURL(`/thread/${sam.userId}`);
+  expect(await worker.windows()).toEqual(['focus']);
+
+  await sam.nudge(maya, 'Good night');
+  await expect.poll(shown).toMatchObject([{ body: 'Good night' }]);
   await maya.setHidden(false);
-  await maya.openThread('Sam');
   await expect.poll(shown).toEqual([]);
 });

@@ -41,6 +41,10 @@ export interface WorkerControls {
   deliver(payload: PushPayload): Promise<void>;
   /** Clicks the one notification that is showing, or its action. */
   click(action?: string): Promise<void>;
+  /** What the worker did to windows so far: `focus`, or the address that it opened. */
+  windows(): Promise<string[]>;
+  /** From now on, the subscription is one of Safari's. */
+  actAsSafari(): Promise<void>;
   /** What the browser does when it is back online. */
   backgroundSync(): Promise<void>;
 }
@@ -64,6 +68,10 @@ export async function controlWorker(page: Page): Promise<WorkerControls> {
       if (this.isTrusted) waitUntil.call(this, work);
       self.expected?.(work);
     };
+    // A browser allows these only after a real click.
+    self.windows = [];
+    WindowClient.prototype.focus = async () => void windows.push('focus');
+    Clients.prototype.openWindow = async (href) => void windows.push(href);
   }`);
 
   async function handled(dispatch: () => Promise<unknown>): Promise<void> {
@@ -77,6 +85,11 @@ export async function controlWorker(page: Page): Promise<WorkerControls> {
       handled(() => session.send('ServiceWorker.deliverPushMessage', { ...target, data: JSON.stringify(payload) })),
     backgroundSync: () =>
       handled(() => session.send('ServiceWorker.dispatchSyncEvent', { ...target, tag: 'receipts', lastChance: true })),
+    windows: () => worker.evaluate('self.windows'),
+    actAsSafari: () =>
+      worker.evaluate(
+        `void (PushManager.prototype.getSubscription = async () => ({ endpoint: 'https://web.push.apple.com/1' }))`,
+      ),
     // The protocol has no command for this one.
     click: (action = '') =>
       handled(() =>

@@ -97,6 +97,15 @@ export function locationStoppedText(): NoticeText {
   };
 }
 
+/** For a push that needs no alert, where the browser insists on one. */
+export function quietPushText({ alert }: PushPayload): NoticeText {
+  return {
+    title: alert === 'stop' ? t('Stopped ringing') : t('Something new arrived'),
+    body: previewOf(null),
+    href: '/',
+  };
+}
+
 /** For a push whose content has not been fetched. `late`: it came after its time to ring. */
 export function pushText(
   { subject, id, alert, from, to }: PushPayload,

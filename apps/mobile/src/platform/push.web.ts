@@ -1,5 +1,5 @@
 import type { Cancel, Engine, Happening, Me } from '@nudge/client';
-import type { PushAddress } from '@nudge/protocol';
+import type { PushAddress, PushPayload } from '@nudge/protocol';
 import { router } from 'expo-router';
 import { alerts } from './alerts.web';
 import { type Owner, queuedReceipts, sendQueuedReceipts, writeOwner } from './browser/ledger';
@@ -79,6 +79,12 @@ async function registerAddress(engine: Engine, registering: Promise<ServiceWorke
   await engine.account.updateDevice({ push: address ?? local });
 }
 
+/** A fetch may fail while the link still looks well, so a ring is left to the service worker unless it rings here. */
+function hasCaughtUp(engine: Engine, { alert, id }: PushPayload): boolean {
+  const { link, rings } = engine.getState();
+  return alert === 'normal' ? link !== 'offline' : rings.some((ring) => ring.id === id);
+}
+
 async function answer(engine: Engine, request: TabRequest): Promise<boolean> {
   switch (request.type) {
     case 'open':
@@ -88,7 +94,7 @@ async function answer(engine: Engine, request: TabRequest): Promise<boolean> {
       await engine.ringing.handlePush(request.payload);
       // A browser adds a notification of its own to a push that ends with none showing.
       await registrationIdle();
-      return alerts.canAlert() && engine.getState().link !== 'offline';
+      return alerts.canAlert() && hasCaughtUp(engine, request.payload);
     case 'acknowledge':
       await engine.ringing.acknowledge(request.about);
       return true;

@@ -1,5 +1,5 @@
 import type { PushPayload } from '@nudge/protocol';
-import { pushText } from '@/platform/alert-text';
+import { pushText, quietPushText } from '@/platform/alert-text';
 import { markHandled, queueReceipt, type Receipt, readOwner, sendQueuedReceipts } from '@/platform/browser/ledger';
 import {
   ACKNOWLEDGE_ACTION,
@@ -8,7 +8,7 @@ import {
   type NotificationData,
   showAlert,
 } from '@/platform/browser/notifications';
-import { askTab, pagerTab } from './tabs';
+import { askTab } from './tabs';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -27,6 +27,13 @@ async function sendReceipt(receipt: Receipt): Promise<void> {
   await sync?.register(RECEIPTS_SYNC).catch(() => {});
 }
 
+/** Safari ends a subscription for good after three pushes for which this worker showed nothing. */
+async function keepSubscription(payload: PushPayload): Promise<void> {
+  const subscription = await self.registration.pushManager.getSubscription();
+  if (!subscription || !new URL(subscription.endpoint).hostname.endsWith('.push.apple.com')) return;
+  await showAlert(self.registration, { ...quietPushText(payload), silent: true });
+}
+
 export async function onPush(payload: PushPayload | undefined): Promise<void> {
   const owner = await readOwner();
   if (!payload || !owner || payload.to !== owner.userId) return;
@@ -37,14 +44,17 @@ export async function onPush(payload: PushPayload | undefined): Promise<void> {
     await markHandled(id, round);
     await closeAlerts(self.registration, isUpTo(id, round));
   }
-  const shownByTab = await askTab({ type: 'push', payload });
-  if (alert === 'stop') return;
+  const { handled: shownByTab } = await askTab({ type: 'push', payload });
+  if (alert === 'stop') return keepSubscription(payload);
 
   // Other subjects reuse their ids, as a second request from one person does.
   const comesOnce = subject === 'nudge' || alert !== 'normal';
   const isNew = !comesOnce || (await markHandled(id, round));
-  if (shownByTab) return;
-  if (!isNew) return void (await sendQueuedReceipts());
+  if (shownByTab || !isNew) {
+    await keepSubscription(payload);
+    if (!shownByTab) await sendQueuedReceipts();
+    return;
+  }
 
   // An SOS rings however late it is.
   const late = alert === 'urgent' && Date.now() + owner.clockOffsetMs > payload.deadline;
@@ -64,6 +74,6 @@ export async function onNotificationClick({ action, notification }: Notification
     await Promise.all([askTab({ type: 'acknowledge', about }), sendReceipt({ ...about, acknowledged: true })]);
     return;
   }
-  const tab = await pagerTab();
-  await (tab ? Promise.all([askTab({ type: 'open', href }), tab.focus()]) : self.clients.openWindow(href));
+  const { tab } = await askTab({ type: 'open', href });
+  await (tab ? tab.focus() : self.clients.openWindow(href));
 }

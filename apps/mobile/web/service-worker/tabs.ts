@@ -5,23 +5,23 @@ declare const self: ServiceWorkerGlobalScope;
 /** A frozen tab never answers, and an alert cannot wait for it. */
 const ANSWER_WITHIN_MS = 3000;
 
-/** The tab that holds the database, if any. */
-export async function pagerTab(): Promise<WindowClient | undefined> {
-  const [{ held = [] }, tabs] = await Promise.all([
-    navigator.locks.query(),
-    self.clients.matchAll({ type: 'window', includeUncontrolled: true }),
-  ]);
-  return tabs.find((tab) => held.some((lock) => lock.name === PAGER_LOCK && lock.clientId === tab.id));
+/** The open tabs, if one of them is the pager. A lock's `clientId` cannot say which: in Chromium it is no tab's id. */
+async function candidates(): Promise<readonly WindowClient[]> {
+  const { held = [] } = await navigator.locks.query();
+  if (!held.some(({ name }) => name === PAGER_LOCK)) return [];
+  return self.clients.matchAll({ type: 'window', includeUncontrolled: true });
 }
 
-/** Whether an open tab has dealt with it. */
-export async function askTab(request: TabRequest): Promise<boolean> {
-  const tab = await pagerTab();
-  if (!tab) return false;
+/** Only the pager answers. If it does not, the tab that was used last is the best guess at it. */
+export async function askTab(request: TabRequest): Promise<{ tab?: WindowClient; handled: boolean }> {
+  const tabs = await candidates();
+  if (tabs.length === 0) return { handled: false };
   return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = ({ data }) => resolve(data === true);
-    setTimeout(() => resolve(false), ANSWER_WITHIN_MS);
-    tab.postMessage(request, [port2]);
+    setTimeout(() => resolve({ tab: tabs[0], handled: false }), ANSWER_WITHIN_MS);
+    for (const tab of tabs) {
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = ({ data }) => resolve({ tab, handled: data === true });
+      tab.postMessage(request, [port2]);
+    }
   });
 }
