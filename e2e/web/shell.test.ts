@@ -48,6 +48,15 @@ test('a hidden tab that can neither sound nor notify reports no delivery until i
 
   await maya.setHidden(false);
   await expect.poll(() => sam.engine.nudges.get(id)).toMatchObject({ state: 'delivered' });
+
+  // With sound, a knock is a delivery. News that has no sound must wait to be seen.
+  await maya.button('Tap to turn on ringing').click();
+  await maya.setHidden(true);
+  await stage.counterpart('Maya', maya.email);
+  const knocked = await sam.nudge(maya, 'Hello?');
+  await expect.poll(() => sam.engine.nudges.get(knocked)).toMatchObject({ state: 'delivered' });
+  await maya.setHidden(false);
+  await maya.text('A new device signed in to your account').waitFor();
 });
 
 test('a second tab waits, takes over when asked, and hands back when it closes', async () => {

@@ -16,6 +16,8 @@ const VIBRATION_CYCLE_MS = RING_VIBRATION.reduce((sum, part) => sum + part);
 let rings: readonly Ring[] = [];
 let ringer: { sound: Ring['sound']; stop: Cancel } | undefined;
 let reminders: Cancel[] = [];
+/** Came to a hidden tab that may not notify. A nudge is not among them, since it knocks and leaves its dot. */
+let unshown: Notice[] = [];
 const ringsNotified = new Set<string>();
 
 const keyOf = ({ id, round }: Pick<Ring, 'id' | 'round'>): string => `${id} ${round}`;
@@ -77,6 +79,8 @@ function ring(queue: readonly Ring[]): void {
 function notify(notice: Notice): void {
   const shownInApp = showInApp(notice);
   if (notice.type === 'nudge' && !shownInApp) knock(notice.from.mascot);
+  if (notice.type === 'signed_out') unshown = [];
+  else if (notice.type !== 'nudge' && !shownInApp && !mayNotify()) unshown.push(notice);
   if (isInView(notice) || (shownInApp && !needsNotification())) return;
   const about = notice.type === 'nudge' ? { subject: 'nudge', id: notice.nudge.id, round: 0 } : undefined;
   raise({ ...noticeText(notice), about, silent: notice.type === 'nudge' && canSound() });
@@ -89,7 +93,10 @@ function remindOfSos(): void {
   raise(text);
 }
 
-onFrontChange(notifyOfRings);
+onFrontChange(() => {
+  notifyOfRings();
+  unshown = unshown.filter((notice) => !showInApp(notice));
+});
 
 export const alerts: Alerts = {
   canAlert: () => isInFront() || canSound() || (mayNotify() && hasServiceWorker()),
