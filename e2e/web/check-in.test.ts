@@ -26,8 +26,11 @@ test('a timer rings, is extended in one tap, and when it is missed takes no loca
       return watch(...args);
     };
   });
-  await ada.button('15 min').click();
   await ada.field('Message').fill('On the north ridge');
+  await ada.goHome();
+  await ada.button(phrase('Check-in timer')).click();
+  expect(await ada.field('Message').inputValue()).toBe('On the north ridge');
+  await ada.button('15 min').click();
   expect(await axeViolations(ada.page)).toEqual([]);
   await ada.button('Start timer').click();
   await ada.testId('check-in-running').waitFor();

@@ -2,7 +2,7 @@ import { HOUR, limits, MINUTE, SECOND } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Card, Chip, ListRow, Screen, Section, SwitchRow, space, Text, TextField } from '@/design';
-import { useAction, useEngine, useNow } from '@/engine';
+import { useAction, useEngine, useNow, usePreference } from '@/engine';
 import { useSosRecipients } from '@/features/sos';
 import { formatDay, formatSpan, t } from '@/locale';
 import { type Choice, dailyAt, deadlineOf, timeOfDay } from './deadline';
@@ -16,14 +16,16 @@ export function SetTimer(): ReactElement {
   const recipients = useSosRecipients();
   const [choice, setChoice] = useState<Choice>({ inMs: HOUR });
   const [daily, setDaily] = useState(false);
-  const [message, setMessage] = useState('');
+  // Kept until the timer is set, so that going back loses nothing.
+  const [message, setMessage] = usePreference('check-in-draft');
   const dueAt = deadlineOf(choice, now);
-  const start = useAction(() =>
-    engine.checkIn.start(
+  const start = useAction(async () => {
+    await engine.checkIn.start(
       daily ? { daily: dailyAt(dueAt) } : { dueAt },
-      message.trim() || t('I did not check in on time. Please check on me.'),
-    ),
-  );
+      message?.trim() || t('I did not check in on time. Please check on me.'),
+    );
+    setMessage(null);
+  });
   const footer = (
     <>
       {start.error !== undefined && <Banner tone="error" title={t('The timer was not set')} message={start.error} />}
@@ -53,8 +55,8 @@ export function SetTimer(): ReactElement {
         label={t('Message')}
         placeholder={t('Where you are going, and with whom')}
         hint={t('Nobody learns of the timer, and no location is taken, unless it runs out.')}
-        value={message}
-        onChangeText={setMessage}
+        value={message ?? ''}
+        onChangeText={(typed) => setMessage(typed || null)}
         limit={limits.sosMessage}
         multiline
         style={styles.message}
