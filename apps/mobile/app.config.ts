@@ -53,6 +53,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'WRITE_CONTACTS',
       'SYSTEM_ALERT_WINDOW',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
@@ -104,6 +105,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { cameraPermission, microphonePermission, photosPermission: 'To send a photo that you pick.' },
     ],
+    ['expo-contacts', { contactsPermission: 'To pick the number that a call button dials.' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-apple-authentication',
     ['react-native-maps', { androidGoogleMapsApiKey: NUDGE_GOOGLE_MAPS_KEY }],

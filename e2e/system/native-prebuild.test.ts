@@ -55,7 +55,7 @@ describe('Android', () => {
     expect(short(declared.filter(({ $ }) => $['tools:node'] !== 'remove'))).toBe(
       'ACCESS_COARSE_LOCATION ACCESS_FINE_LOCATION ACCESS_NOTIFICATION_POLICY CAMERA FOREGROUND_SERVICE ' +
         'FOREGROUND_SERVICE_LOCATION FOREGROUND_SERVICE_MEDIA_PLAYBACK INTERNET MODIFY_AUDIO_SETTINGS ' +
-        'POST_NOTIFICATIONS RECORD_AUDIO USE_FULL_SCREEN_INTENT VIBRATE WAKE_LOCK',
+        'POST_NOTIFICATIONS READ_CONTACTS RECORD_AUDIO USE_FULL_SCREEN_INTENT VIBRATE WAKE_LOCK',
     );
     expect(short(declared.filter(({ $ }) => $['tools:node'] === 'remove'))).toContain('READ_EXTERNAL_STORAGE');
   });
@@ -122,6 +122,7 @@ describe('iOS', () => {
     const info = readPlist('ios/UrgentNudge/Info.plist');
     expect(Object.keys(info).flatMap((key) => key.match(/^NS(\w+)UsageDescription$/)?.[1] ?? [])).toEqual([
       'Camera',
+      'Contacts',
       'LocalNetwork',
       'LocationWhenInUse',
       'Microphone',

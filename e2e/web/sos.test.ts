@@ -122,6 +122,11 @@ test("the map uses the host's tiles, an old position is marked, and a removal ne
   const stage = await openStage({ env, allowedOrigins: [tiles.origin] });
   const { ada, ...people } = await circle(stage);
   const cam = await stage.signIn(people.cam);
+  await cam.context.addInitScript(() => {
+    const cards = [{ tel: [] }, { tel: ['020 7946 0001', '07700 900123'] }];
+    navigator.contacts = { select: async () => cards.splice(0, 1) };
+  });
+  await cam.page.reload();
   await ada.engine.sos.start('Fell on the stairs');
   await cam.button('Acknowledge').click();
   await cam.text('Location unavailable').waitFor();
@@ -146,7 +151,13 @@ test("the map uses the host's tiles, an old position is marked, and a removal ne
   await cam.text('Enter a phone number in digits').waitFor();
   await cam.field('Phone number').fill('+44 (0)20 7946 0000');
   await cam.button('Save').click();
-  await cam.text('+442079460000').waitFor();
+  await cam.text('+442079460000').click();
+  await cam.button('Choose from phone book').click();
+  await cam.text('The phone book has no number for that person.').waitFor();
+  await cam.button('Choose from phone book').click();
+  await cam.button(phrase('07700 900123')).click();
+  await cam.button('Save').click();
+  await cam.text('07700900123').waitFor();
 
   await ada.engine.circle.remove(cam.userId);
   await cam.testId('sos-status').getByText(phrase('That does not mean that they are safe')).waitFor();

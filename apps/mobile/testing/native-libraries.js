@@ -52,6 +52,7 @@ jest.mock('expo-file-system', () => {
   }
   return { File: Entry, Directory: Entry, Paths: { document: { uri: 'document' }, cache: { uri: 'cache' } } };
 });
+jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: async () => null }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-application', () => ({
   applicationId: 'org.example.nudge',

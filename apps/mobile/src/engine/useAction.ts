@@ -1,6 +1,6 @@
 import { isPagerError, type PagerError } from '@nudge/protocol';
 import { useCallback, useRef, useState } from 'react';
-import { errorMessage } from '@/platform/error-message';
+import { errorMessage, isExpected } from '@/platform/error-message';
 import { reportError } from '@/platform/errors';
 
 export interface AsyncAction<Args extends unknown[]> {
@@ -34,7 +34,7 @@ export function useAction<Args extends unknown[]>(
       await latest.current.work(...args);
       return true;
     } catch (cause) {
-      if (!isPagerError(cause)) reportError(cause);
+      if (!isExpected(cause)) reportError(cause);
       setFailed({ cause });
       latest.current.onError?.(errorMessage(cause));
       return false;

@@ -1,4 +1,4 @@
-/** A camera, microphone or file failure whose message is a translated sentence for the person. */
+/** A camera, microphone, phone book or file failure whose message is a translated sentence for the person. */
 export class DeviceError extends Error {
   /** The phone's settings can put it right. */
   readonly fixInSettings: boolean;

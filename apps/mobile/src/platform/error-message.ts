@@ -1,8 +1,13 @@
 import { errorBody, isPagerError } from '@nudge/protocol';
 import { formatSpan, t, t as translateProtocolSentence } from '@/locale';
+import { DeviceError } from './device-error';
 
-/** A sentence for a PagerError, an ErrorBody or anything else that was thrown. */
+/** It has a sentence of its own, and is no fault of the app. */
+export const isExpected = (error: unknown): boolean => isPagerError(error) || error instanceof DeviceError;
+
+/** A sentence for a PagerError, a DeviceError, an ErrorBody or anything else that was thrown. */
 export function errorMessage(error: unknown): string {
+  if (error instanceof DeviceError) return error.message;
   const body = isPagerError(error) ? error.body : error instanceof Error ? undefined : errorBody.safeParse(error).data;
   if (!body) return t('Something went wrong. Try again.');
   if (body.code === 'rate_limited' && body.retryAfterMs) {

@@ -1,8 +1,9 @@
 import type { Draft } from '@nudge/client';
-import { isPagerError, parseInput, typedNudgeText } from '@nudge/protocol';
+import { parseInput, typedNudgeText } from '@nudge/protocol';
 import { useState } from 'react';
 import { errorMessage, useEngine } from '@/engine';
 import { DeviceError } from '@/platform/device-error';
+import { isExpected } from '@/platform/error-message';
 import { reportError } from '@/platform/errors';
 import { type Attachment, type ComposerDraft, useDraft } from './useDraft';
 
@@ -32,12 +33,8 @@ export function useComposer(contactId: string, onSend: () => void): Composing {
   const clearProblem = (): void => setProblem(undefined);
 
   function explain(cause: unknown): void {
-    if (cause instanceof DeviceError) {
-      setProblem(cause);
-      return;
-    }
-    if (!isPagerError(cause)) reportError(cause);
-    setProblem({ message: errorMessage(cause), fixInSettings: false });
+    if (!isExpected(cause)) reportError(cause);
+    setProblem({ message: errorMessage(cause), fixInSettings: cause instanceof DeviceError && cause.fixInSettings });
   }
 
   async function attach(work: Promise<Attachment | null>): Promise<void> {

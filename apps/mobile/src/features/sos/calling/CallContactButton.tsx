@@ -49,6 +49,7 @@ export function CallContactButton({
       )}
       {asking && (
         <NumberSheet
+          personal
           title={label}
           hint={t('Enter it once. It stays on this device.')}
           saveLabel={t('Save and call')}

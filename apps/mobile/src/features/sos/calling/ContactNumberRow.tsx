@@ -19,6 +19,7 @@ export function ContactNumberRow({ person }: { person: Person }): ReactElement {
       />
       {editing && (
         <NumberSheet
+          personal
           title={t('Number of {{name}}', { name: person.displayName })}
           hint={t('It stays on this device.')}
           saveLabel={t('Save')}

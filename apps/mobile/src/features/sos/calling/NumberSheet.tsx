@@ -3,17 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { Button, Sheet, TextField } from '@/design';
 import { useAction } from '@/engine';
 import { t } from '@/locale';
+import { PhoneBookChoice } from './PhoneBookChoice';
 
 interface Props {
   title: string;
   hint: string;
   saveLabel: string;
   number: string;
+  /** It is a person's, so the phone book may have it. */
+  personal?: boolean;
   onSave: (number: string) => void;
   onClose: () => void;
 }
 
-export function NumberSheet({ title, hint, saveLabel, number, onSave, onClose }: Props): ReactElement {
+export function NumberSheet({ title, hint, saveLabel, number, personal, onSave, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState(number);
   const save = useAction(async () => {
     onSave(parseInput(typedPhoneNumber, typed));
@@ -37,6 +40,7 @@ export function NumberSheet({ title, hint, saveLabel, number, onSave, onClose }:
         autoFocus
         selectTextOnFocus
       />
+      {personal && <PhoneBookChoice onChoose={setTyped} />}
     </Sheet>
   );
 }
