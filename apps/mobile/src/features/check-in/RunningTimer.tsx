@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, ListRow, Screen, Section, space, Text } from '@/design';
 import { useEngineState, useNow } from '@/engine';
-import { useLasting, useSosRecipients } from '@/features/sos';
+import { useLasting, WhoIsAlertedRow } from '@/features/sos';
 import { formatClock, formatDayAndClock, isolate, t } from '@/locale';
 import { AnswerButtons } from './AnswerButtons';
 import { isAnsweredAhead } from './deadline';
@@ -14,7 +14,6 @@ import { useAnswers } from './useAnswers';
 export function RunningTimer({ checkIn }: { checkIn: CheckInView }): ReactElement {
   const now = useNow(5 * SECOND);
   const answers = useAnswers();
-  const recipients = useSosRecipients();
   const offline = useEngineState((state) => state.link === 'offline');
   const stuck = useLasting(checkIn.pending !== null, SECOND);
   const answered = isAnsweredAhead(checkIn, now);
@@ -55,11 +54,7 @@ export function RunningTimer({ checkIn }: { checkIn: CheckInView }): ReactElemen
         </Text>
       </View>
       <Section>
-        <ListRow
-          icon={recipients.any ? 'people' : 'warning'}
-          label={t('Who is alerted')}
-          description={recipients.sentence}
-        />
+        <WhoIsAlertedRow />
         {checkIn.message ? (
           <ListRow icon="lock" label={t('Your message')} description={isolate(checkIn.message)} />
         ) : null}

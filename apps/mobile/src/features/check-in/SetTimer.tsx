@@ -1,9 +1,9 @@
 import { HOUR, limits, MINUTE, SECOND } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Chip, ListRow, Screen, Section, SwitchRow, space, Text, TextField } from '@/design';
+import { Banner, Button, Card, Chip, Screen, Section, SwitchRow, space, Text, TextField } from '@/design';
 import { useAction, useEngine, useNow, usePreference } from '@/engine';
-import { useSosRecipients } from '@/features/sos';
+import { WhoIsAlertedRow } from '@/features/sos';
 import { formatDay, formatSpan, t } from '@/locale';
 import { type Choice, dailyAt, deadlineOf, timeOfDay } from './deadline';
 import { TimePicker } from './TimePicker';
@@ -13,7 +13,6 @@ const LENGTHS = [15 * MINUTE, 30 * MINUTE, HOUR, 3 * HOUR];
 export function SetTimer(): ReactElement {
   const engine = useEngine();
   const now = useNow(5 * SECOND);
-  const recipients = useSosRecipients();
   const [choice, setChoice] = useState<Choice>({ inMs: HOUR });
   const [daily, setDaily] = useState(false);
   // Kept until the timer is set, so that going back loses nothing.
@@ -71,11 +70,7 @@ export function SetTimer(): ReactElement {
             setChoice({ time: timeOfDay(dueAt) });
           }}
         />
-        <ListRow
-          icon={recipients.any ? 'people' : 'warning'}
-          label={t('Who is alerted')}
-          description={recipients.sentence}
-        />
+        <WhoIsAlertedRow />
       </Section>
     </Screen>
   );

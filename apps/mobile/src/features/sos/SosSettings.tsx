@@ -6,14 +6,13 @@ import { t } from '@/locale';
 import { EMERGENCY_NUMBER_KEY, useEmergencyNumber } from './calling/emergency-number';
 import { NumberSheet } from './calling/NumberSheet';
 import { LocationAccessRow } from './location/LocationAccessRow';
-import { useSosRecipients } from './own/useSosRecipients';
 import { PresetRow } from './PresetRow';
+import { WhoIsAlertedRow } from './WhoIsAlertedRow';
 
 export function SosSettings(): ReactElement {
   const number = useEmergencyNumber();
   const [, setNumber] = usePreference(EMERGENCY_NUMBER_KEY);
   const [editingNumber, setEditingNumber] = useState(false);
-  const recipients = useSosRecipients();
   return (
     <View style={styles.stack}>
       <Banner
@@ -21,7 +20,7 @@ export function SosSettings(): ReactElement {
         message={t('An SOS alerts only your own people. In danger, call {{number}} first.', { number })}
       />
       <Section footer={t('Your location is taken only during an SOS that you send, and only your people can read it.')}>
-        <ListRow icon="people" label={t('Who is alerted')} description={recipients.sentence} />
+        <WhoIsAlertedRow />
         <PresetRow />
         <ListRow icon="call" label={t('Emergency number')} value={number} onPress={() => setEditingNumber(true)} />
         <LocationAccessRow />

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, ListRow, Screen, Section, space, Text } from '@/design';
+import { Banner, Screen, Section, space, Text } from '@/design';
 import { useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { EmergencyCallButton } from '../calling/EmergencyCallButton';
-import { useSosRecipients } from '../own/useSosRecipients';
 import { PresetRow } from '../PresetRow';
+import { WhoIsAlertedRow } from '../WhoIsAlertedRow';
 import { SosHoldButton } from './SosHoldButton';
 
 export function SosHoldScreen(): ReactElement {
   const offline = useEngineState((state) => state.link === 'offline');
-  const recipients = useSosRecipients();
   return (
     <Screen title={t('SOS')} back footer={<EmergencyCallButton variant="secondary" />} testID="sos-idle">
       {offline && (
@@ -25,11 +24,7 @@ export function SosHoldScreen(): ReactElement {
         <SosHoldButton large />
       </View>
       <Section>
-        <ListRow
-          icon={recipients.any ? 'people' : 'warning'}
-          label={t('Who is alerted')}
-          description={recipients.sentence}
-        />
+        <WhoIsAlertedRow />
         <PresetRow />
       </Section>
       <Text variant="label" color="inkMuted" align="center">
