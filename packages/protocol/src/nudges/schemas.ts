@@ -5,7 +5,6 @@ import { typedText } from '../text.ts';
 import { encodedBytes, id, timestamp } from '../wire.ts';
 
 export const nudgeKinds = ['text', 'photo', 'sticker', 'voice'] as const;
-export type NudgeKind = (typeof nudgeKinds)[number];
 
 export const receiptStates = ['delivered', 'seen', 'acknowledged'] as const;
 export type ReceiptState = (typeof receiptStates)[number];

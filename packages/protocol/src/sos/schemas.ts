@@ -20,7 +20,6 @@ export type Position = z.infer<typeof position>;
 
 /** Inside an `sos` or `check-in` envelope. Each holds all that a recipient needs. */
 export const sosBody = z.object({ message: z.string(), position: position.nullable().catch(null) });
-export type SosBody = z.infer<typeof sosBody>;
 
 /** Inside an `sos-response` envelope. */
 export const sosResponseBody = z.object({ etaMinutes: z.int().positive() });
@@ -62,7 +61,6 @@ export const sosRecipient = z.object({
   /** An `sos-response` envelope. */
   response: sealedForDevice.nullable(),
 });
-export type SosRecipient = z.infer<typeof sosRecipient>;
 
 export const sos = z.discriminatedUnion('role', [
   z.object({
