@@ -2,7 +2,7 @@ const ESM_PACKAGES = '@?react-native|@?expo|standard-navigation|burnt|unicode-se
 
 module.exports = {
   testTimeout: 120_000,
-  // Something in the mounted app outlives its tests, and must not keep a finished run alive.
+  // A test that fails midway can leave its server or the app's timers running, which must not hang the run.
   forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
