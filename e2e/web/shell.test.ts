@@ -15,9 +15,13 @@ test('after a reload with no click, a ring raises a notification and sounds at t
   ]);
   await stage.connect(sam, maya);
 
+  await maya.context.addInitScript(() => {
+    StorageManager.prototype.persist = async () => Reflect.set(window, 'askedToPersist', true);
+  });
   await maya.page.reload();
   const words = () => evaluateUntouched(maya.page, 'document.body.innerText');
   await expect.poll(words).toContain('Tap to turn on ringing');
+  await expect.poll(() => evaluateUntouched(maya.page, 'window.askedToPersist')).toBe(true);
 
   await sam.nudge(maya, 'Wake up', { urgent: true });
   await expect
@@ -30,6 +34,12 @@ test('after a reload with no click, a ring raises a notification and sounds at t
   await maya.button('Acknowledge').click();
   await expect.poll(() => notifications(maya.page)).toEqual([]);
   expect(await words()).not.toContain('Tap to turn on ringing');
+
+  const { errors, data } = await (await maya.context.newCDPSession(maya.page)).send('Page.getAppManifest');
+  const { display, icons } = JSON.parse(data);
+  expect([errors, display]).toEqual([[], 'standalone']);
+  for (const { src } of icons)
+    expect((await maya.context.request.get(src)).headers()['content-type']).toBe('image/png');
 });
 
 test('a hidden tab that can neither sound nor notify reports no delivery until it is shown', async () => {
