@@ -105,8 +105,8 @@ export interface NudgesApi {
   acknowledge(nudgeId: string): Promise<void>;
   /** Queued. The person is looking at the thread: it clears the missed dot. */
   markThreadSeen(contactId: string): Promise<void>;
-  /** Queued. The person touched the full-screen alert. */
-  markSeen(nudgeId: string): Promise<void>;
+  /** Queued. The person saw these, as by touching the full-screen alert. */
+  markSeen(nudgeIds: readonly string[]): Promise<void>;
   /** Queued. For a device whose `canAlert` is false, once it has shown these by other means. */
   markDelivered(nudgeIds: readonly string[]): Promise<void>;
   /** Received nudges that this device has neither alerted for nor shown, oldest first. */

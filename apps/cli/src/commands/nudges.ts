@@ -82,7 +82,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
           `No nudges with ${contact.displayName} yet.`,
         );
         // One by one, because another command may have stored a nudge that was not printed here.
-        for (const nudge of shown) if (nudge.unseen) await nudges.markSeen(nudge.id);
+        await nudges.markSeen(shown.filter(({ unseen }) => unseen).map(({ id }) => id));
         await flushReceipts(device);
       }),
     );

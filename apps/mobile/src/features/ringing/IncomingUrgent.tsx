@@ -56,7 +56,7 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
   function markSeen(): void {
     if (touched.current || ring.subject !== 'nudge') return;
     touched.current = true;
-    engine.nudges.markSeen(ring.id).catch(reportError);
+    engine.nudges.markSeen([ring.id]).catch(reportError);
   }
 
   function openInApp(): void {

@@ -78,9 +78,8 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
   /** The screen asks again after every slice, and must not start the backlog over each time. */
   const beingMarked = new Set<string>();
 
-  async function markThreadSeen(contactId: string): Promise<void> {
-    if (!cache.docs.tallies[contactId]?.unseen) return;
-    const ids = (await cache.read((nudges) => nudges.unseenIds(contactId))).filter((id) => !beingMarked.has(id));
+  async function markSeen(nudgeIds: readonly string[]): Promise<void> {
+    const ids = nudgeIds.filter((id) => !beingMarked.has(id));
     for (const id of ids) beingMarked.add(id);
     await recordInSlices(cache, ids, 'seen').finally(() => {
       for (const id of ids) beingMarked.delete(id);
@@ -108,8 +107,11 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
         if (nudge?.direction !== 'received') throw new PagerError('not_found');
         recordReceipts(change, [nudge], 'acknowledged');
       }),
-    markThreadSeen,
-    markSeen: (nudgeId) => recordInSlices(cache, [nudgeId], 'seen'),
+    async markThreadSeen(contactId) {
+      if (cache.docs.tallies[contactId]?.unseen)
+        await markSeen(await cache.read((nudges) => nudges.unseenIds(contactId)));
+    },
+    markSeen,
     markDelivered: (nudgeIds) => recordInSlices(cache, nudgeIds, 'delivered'),
     unalerted: async () =>
       (await views((nudges) => nudges.unalerted())).filter(({ contactId }) => contactOf(cache.docs, contactId)),

@@ -43,9 +43,8 @@ export function useReportSeen(contactId: string, { looking, covered, following, 
 
   useEffect(() => {
     if (!looking || covered || !following || engine.now() - attendedAt.current > ATTENDED_FOR) return;
-    for (const { id, unseen, rings } of nudges ?? []) {
-      if (unseen && !rings) engine.nudges.markSeen(id).catch(reportError);
-    }
+    const arrived = (nudges ?? []).filter(({ unseen, rings }) => unseen && !rings);
+    engine.nudges.markSeen(arrived.map(({ id }) => id)).catch(reportError);
   }, [engine, looking, covered, following, nudges]);
 
   function notice(): boolean {
