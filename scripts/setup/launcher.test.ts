@@ -38,6 +38,7 @@ beforeAll(() => {
      if (args.includes('--port')) setTimeout(() => {}, 60_000);
      else process.exitCode = 3;`,
   );
+  write('scripts/setup/web-workers.ts', 'export async function addWorkers() {}');
   write('apps/mobile/page', 'first');
   write('packages/protocol/rules.ts', '');
   write('packages/client/engine.ts', '');
