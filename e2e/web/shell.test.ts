@@ -235,8 +235,10 @@ test('a forgotten SOS asks "Are you safe?" after half an hour', async () => {
   await maya.page.clock.install();
   await maya.page.goto('/sos');
   await maya.button(/SOS/).first().click({ delay: 3500 });
-  await maya.button(/safe/).waitFor();
+  await maya.text('There is nobody in your circle').waitFor();
 
+  // The reminder needs no server, and one whose clock had not moved would put the page's time back.
+  await stage.server.stop();
   await maya.page.clock.fastForward('30:05');
   await expect.poll(() => notifications(maya.page)).toMatchObject([{ title: 'Are you safe?' }]);
 });

@@ -71,7 +71,8 @@ export class Tour {
 
   /** By keyboard, since a passing card may cover the button. */
   async press(name: string | RegExp): Promise<void> {
-    await this.sam.button(name).last().press('Enter');
+    const enabled = this.sam.page.getByRole('button', { disabled: false });
+    await this.sam.button(name).last().and(enabled).press('Enter');
   }
 
   /** Closes a sheet or a layer. */
