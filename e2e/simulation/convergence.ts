@@ -3,7 +3,7 @@ import { MINUTE, progressOf, SECOND } from '@nudge/protocol';
 import type { Device } from '@nudge/testkit';
 import type { Invariants } from './invariants.ts';
 import type { Scene } from './scene.ts';
-import { saySafe } from './steps.ts';
+import { saySafe } from './steps/people.ts';
 
 interface NudgeRow {
   id: string;

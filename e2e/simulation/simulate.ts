@@ -1,7 +1,7 @@
 import { checkConvergence } from './convergence.ts';
 import { Invariants } from './invariants.ts';
 import { Scene } from './scene.ts';
-import { takeStep } from './steps.ts';
+import { takeStep } from './steps/index.ts';
 
 export interface Run {
   seed: number;

@@ -1,24 +1,8 @@
 import type { NudgeView } from '@nudge/client';
-import { HOUR, MINUTE, SECOND } from '@nudge/protocol';
-import type { Device, Traffic } from '@nudge/testkit';
-import type { Scene } from './scene.ts';
-
-const MOST_DEVICES = 9;
-const TRAFFIC: [Traffic, ...Traffic[]] = [
-  '*',
-  '*',
-  'send_nudge',
-  'send_nudge',
-  'send_receipts',
-  'sync',
-  'page',
-  'start_sos',
-  'resolve_sos',
-  'update_sos',
-];
-
-/** Does one thing and says what, or returns nothing when it does not apply. */
-type Step = (scene: Scene, device: Device) => Promise<string | undefined>;
+import { MINUTE } from '@nudge/protocol';
+import type { Device } from '@nudge/testkit';
+import type { Scene } from '../scene.ts';
+import type { Step, Weighted } from './step.ts';
 
 async function pickNudge(
   { dice }: Scene,
@@ -51,7 +35,7 @@ function withContact(act: (scene: Scene, device: Device, contactId: string) => P
   };
 }
 
-const nudging: [number, Step][] = [
+export const nudging: Weighted = [
   [20, withContact(async (scene, device, to) => `sends ${await write(scene, device, to, scene.dice.chance(45))}`)],
   [
     8,
@@ -85,7 +69,7 @@ const nudging: [number, Step][] = [
   ],
 ];
 
-const consenting: [number, Step][] = [
+export const consenting: Weighted = [
   [1, withContact((_, device, userId) => device.engine.circle.block(userId).then(() => 'blocks'))],
   [1, withContact((_, device, userId) => device.engine.circle.remove(userId).then(() => 'removes'))],
   [
@@ -132,7 +116,7 @@ const consenting: [number, Step][] = [
   ],
 ];
 
-const alerting: [number, Step][] = [
+export const alerting: Weighted = [
   [
     3,
     async ({ dice }, device) => {
@@ -181,126 +165,4 @@ const alerting: [number, Step][] = [
 export async function saySafe({ deeds }: Scene, device: Device): Promise<void> {
   deeds.add(`safe ${device.userId}`);
   await device.engine.sos.resolve();
-}
-
-const failing: [number, Step][] = [
-  [
-    4,
-    async ({ dice }, { network }) => {
-      network.goOffline({ silently: dice.chance(50) });
-      return 'goes offline';
-    },
-  ],
-  [
-    7,
-    async ({ dice }, { network }) => {
-      const fault = dice.pick([
-        'dropRequests',
-        'dropReplies',
-        'holdRequests',
-        'holdReplies',
-        'answerBadGateway',
-      ] as const);
-      const [traffic, times] = [dice.pick(TRAFFIC), 1 + dice.below(4)];
-      network[fault](traffic, times);
-      return `${fault} ${traffic} x${times}`;
-    },
-  ],
-  [
-    3,
-    async ({ dice }, { network }) => {
-      const fault = dice.pick(['blackHoleSocket', 'cutSocket', 'refuseSockets'] as const);
-      network[fault]();
-      return fault;
-    },
-  ],
-  [
-    13,
-    async (_, { network }) => {
-      network.heal();
-      return 'has a good network';
-    },
-  ],
-  [
-    3,
-    ({ dice }, device) =>
-      dice.chance(70) ? device.restart().then(() => 'restarts') : device.stop().then(() => 'is killed'),
-  ],
-  [
-    4,
-    async ({ world, dice }) => {
-      const stopped = dice.pick(world.devices.filter((device) => !device.isRunning));
-      return stopped?.start().then(() => `sees ${stopped.name}'s stopped app start`);
-    },
-  ],
-  [
-    1,
-    async (scene) => {
-      scene.isServerUp = false;
-      await scene.world.stopServer();
-      return 'sees the server stop';
-    },
-  ],
-  [
-    2,
-    async (scene, device) => {
-      if (!scene.isServerUp || scene.world.devices.length >= MOST_DEVICES) return;
-      await device.addDevice(scene.deviceOptions());
-      return 'adds a device';
-    },
-  ],
-  [
-    1,
-    async (scene, device) => {
-      if (!scene.usable.some((other) => other !== device && other.userId === device.userId)) return;
-      await device.engine.account.signOut();
-      return 'signs out';
-    },
-  ],
-  [
-    1,
-    async ({ dice }, device) => {
-      await device.engine.account.updateDevice({ ringLevel: dice.pick(['rings', 'may_not_ring'] as const) });
-      return 'reports a ring level';
-    },
-  ],
-  [
-    9,
-    async ({ dice, world }) => {
-      const ms = dice.pick([
-        SECOND,
-        SECOND,
-        3 * SECOND,
-        3 * SECOND,
-        16 * SECOND,
-        31 * SECOND,
-        61 * SECOND,
-        3 * MINUTE,
-        dice.chance(80) ? 2 * MINUTE : HOUR,
-      ]);
-      await world.jump(ms);
-      return `waits ${ms / SECOND} s`;
-    },
-  ],
-];
-
-const STEPS = [...nudging, ...consenting, ...alerting, ...failing].flatMap(([weight, step]) =>
-  Array<Step>(weight).fill(step),
-);
-
-/** One random thing that a person, a network, a phone or the server does. */
-export async function takeStep(scene: Scene): Promise<string> {
-  const { dice, world } = scene;
-  if (!scene.isServerUp && dice.chance(25)) {
-    await world.startServer();
-    scene.isServerUp = true;
-    return 'the server starts';
-  }
-  for (;;) {
-    const device = dice.pick(scene.usable);
-    if (!device)
-      await Promise.all(world.devices.filter(({ isRunning }) => !isRunning).map((stopped) => stopped.start()));
-    const done = device && (await dice.pick(STEPS)?.(scene, device));
-    if (done) return `${device.name}#${world.devices.indexOf(device)} ${done}`;
-  }
 }
