@@ -1,4 +1,5 @@
 import { type CallName, calls, isPagerError, PagerError, parseInput } from '@nudge/protocol';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { Caller } from '../feature.ts';
 import { assertLive } from './auth/standing.ts';
@@ -35,6 +36,8 @@ export function toRefusal(error: unknown, log: Log, call: string): PagerError {
 export function createDispatch(context: Context): Dispatch {
   const handlers: Record<string, AnyHandler> = Object.assign({}, ...context.features.map((feature) => feature.calls));
   const selfChecked = new Set(context.features.flatMap((feature) => feature.selfCheckedCalls ?? []));
+  // The same rules as generated code, for the calls of the hot path.
+  const compiled = new Map([...selfChecked].map((name) => [name, z.compile(calls[name].input)]));
   const countCall = createFloodGuard(context.config.rateLimitFactor);
   const { load, metrics } = context;
 
@@ -51,7 +54,7 @@ export function createDispatch(context: Context): Dispatch {
         if (!caller || (caller.scope === 'receipts' && auth !== 'receipts')) throw new PagerError('unauthorized');
         if (!isSos) countCall(caller.deviceId);
       }
-      const input = parseInput(schema, raw);
+      const input = parseInput(compiled.get(name) ?? schema, raw);
       const priority = priorityOf(name, input);
       load.enter(priority, source, bytes);
       admittedAs = priority;

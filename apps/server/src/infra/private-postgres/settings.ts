@@ -21,7 +21,10 @@ export function settingArguments(overrides: Settings = {}): string[] {
     // On macOS a plain fsync stops at the drive's cache.
     ...(process.platform === 'darwin' && { wal_sync_method: 'fsync_writethrough' }),
     shared_buffers: `${bufferMegabytes}MB`,
-    max_wal_size: `${bufferMegabytes * 8}MB`,
+    // Small, so that under load data reaches the disk steadily. Left to the kernel, half a minute of it goes at once,
+    // and every commit waits behind that.
+    max_wal_size: '128MB',
+    checkpoint_warning: 0,
     jit: 'off',
     max_parallel_workers_per_gather: 0,
     // Failed statements and their details can hold email addresses.

@@ -1,10 +1,21 @@
 import type { Duplex } from 'node:stream';
 import type { PagerError, ServerFrame } from '@nudge/protocol';
-import type { WebSocket } from 'ws';
+import * as ws from 'ws';
 
 /** What may wait unread for one socket, beside the page that it is catching up with. */
 const MOST_UNREAD_BYTES = 1024 * 1024;
 const GOING_AWAY = 1001;
+
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false, readOnly: false, rsv1: false };
+/** The library exports its framing, but its types leave it out. */
+const { Sender } = ws as unknown as { Sender: { frame(data: Buffer, options: typeof WHOLE_TEXT): Buffer[] } };
+
+/** One buffer, because `send` writes each header and body apart, and Node's gathered write is slow. */
+function encode(frames: ServerFrame[]): Buffer {
+  const parts: Buffer[] = [];
+  for (const frame of frames) parts.push(...Sender.frame(Buffer.from(JSON.stringify(frame)), WHOLE_TEXT));
+  return Buffer.concat(parts);
+}
 
 const waiting: Outlet[] = [];
 
@@ -14,12 +25,12 @@ function flushAll(): void {
 
 /** The sending side of a socket. */
 export class Outlet {
-  readonly socket: WebSocket;
+  readonly socket: ws.WebSocket;
   readonly #stream: Duplex;
   #queued: ServerFrame[] | null = null;
   #pageBytes = 0;
 
-  constructor(socket: WebSocket, stream: Duplex) {
+  constructor(socket: ws.WebSocket, stream: Duplex) {
     this.socket = socket;
     this.#stream = stream;
   }
@@ -47,9 +58,7 @@ export class Outlet {
       this.socket.terminate();
       return;
     }
-    this.#stream.cork();
-    for (const frame of frames) this.socket.send(JSON.stringify(frame));
-    this.#stream.uncork();
+    this.#stream.write(encode(frames));
   }
 
   /** Resolves once the frame has left, so a slow reader is given one page at a time. */

@@ -7,6 +7,7 @@ import {
   type ServerFrame,
   toTimestamp,
 } from '@nudge/protocol';
+import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { type Dispatch, isCallName, toRefusal } from '../dispatch.ts';
 import type { Outlet } from './outlet.ts';
@@ -24,6 +25,8 @@ type Received = [frame: ClientFrame, bytes: number];
 /** Past this many unanswered calls the socket is not read, so a fast sender waits rather than fills memory. */
 const MOST_UNANSWERED = 256;
 
+const compiledFrame = z.compile(clientFrame);
+
 function parseFrame(text: string): ClientFrame {
   let json: unknown;
   try {
@@ -31,7 +34,7 @@ function parseFrame(text: string): ClientFrame {
   } catch {
     throw new PagerError('invalid_input', { message: 'A frame must be JSON.' });
   }
-  return parseInput(clientFrame, json);
+  return parseInput(compiledFrame, json);
 }
 
 /** One socket's side of the protocol: the join, then calls and pings. */
