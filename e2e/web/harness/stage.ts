@@ -13,6 +13,15 @@ export const WEB_BUILD = process.env.NUDGE_WEB_BUILD || join(import.meta.dirname
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+const FEATURES_OFF = [
+  // Each profile would load the address bar's pop-ups, which costs over a second of CPU.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // This list takes the place of Playwright's, so it names again what Playwright relies on.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+  'HttpsFirstBalancedModeAutoEnable,ThirdPartyStoragePartitioning,AvoidCorsURLLoaderRestartOnRedirect',
+  'LensOverlay,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+];
+
 export interface StageOptions extends TestServerOptions {
   /** More switches for Chromium. */
   browserArgs?: string[];
@@ -49,6 +58,7 @@ export class Stage {
       '--use-fake-ui-for-media-stream',
       // Chromium's own services, such as its push service, stay out of reach.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      `--disable-features=${FEATURES_OFF.join()}`,
       ...browserArgs,
     ];
     const browser = await chromium.launch({ executablePath: findChromium(), args }).catch(async (error) => {
