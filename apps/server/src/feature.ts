@@ -55,17 +55,18 @@ export interface Feature {
 
   /** Two users accepted each other. Both are locked. */
   onConnected?(tx: Transaction, userId: string, otherId: string): Promise<void>;
-  /** An accepted connection ended, by removal, block or deletion. Both are locked, and their rows already say so. */
-  onConnectionEnded?(tx: Transaction, userId: string, otherId: string): Promise<void>;
+  /** A user's accepted connections with these others ended, by removal, block or deletion. All of them are locked. */
+  onConnectionsEnded?(tx: Transaction, userId: string, otherIds: string[]): Promise<void>;
   /** A user changed their settings for a contact. Both are locked. */
   onEntryChanged?(tx: Transaction, userId: string, otherId: string): Promise<void>;
   /** A device was added or signed out, or its push address changed. The user and their contacts are locked. */
   onDevicesChanged?(tx: Transaction, userId: string): Promise<void>;
-  /**
-   * Runs before the user's row goes, with everyone they ever had a connection with locked. Removes what no cascade
-   * does, and erases the others' events about it.
-   */
-  onUserDeleted?(tx: Transaction, userId: string, otherIds: string[]): Promise<void>;
+  /** Runs before the user's row goes, for what no cascade does. Their whole circle is locked, so it has to be short. */
+  onUserDeleted?(tx: Transaction, userId: string): Promise<void>;
+  /** The ids of what goes with the user's row, and is the subject of other people's events. */
+  subjectsOf?(db: Queryable, userId: string): Promise<string[]>;
+  /** Runs after the user's row has gone, with nobody locked. Returns the ids that events had for what it deleted. */
+  deleteHistory?(db: Queryable, userId: string, otherIds: string[]): Promise<string[]>;
 }
 
 /** State that a feature keeps for as long as its server runs, made on first use. */

@@ -76,7 +76,7 @@ export async function repeatWithdrawals(context: Context, withdrawals: Withdrawa
       withdrawals.suspendedAccounts.map(({ userId }) => userId),
     ]);
   });
-  for (const { userId } of withdrawals.deletedAccounts) await transact(context, {}, (tx) => eraseAccount(tx, userId));
+  for (const { userId } of withdrawals.deletedAccounts) await eraseAccount(context, {}, userId);
 }
 
 export async function holdOverdueTimers({ db, clock }: Context): Promise<void> {

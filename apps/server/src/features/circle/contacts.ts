@@ -10,7 +10,7 @@ async function dismiss(tx: Transaction, userId: string, otherId: string): Promis
   if (theirs !== 'accepted' && theirs !== 'incoming') return;
   await moveSide(tx, otherId, userId, 'removed');
   if (theirs !== 'accepted') return;
-  for (const feature of tx.context.features) await feature.onConnectionEnded?.(tx, userId, otherId);
+  for (const feature of tx.context.features) await feature.onConnectionsEnded?.(tx, userId, [otherId]);
 }
 
 export async function removeContact(tx: Transaction, userId: string, otherId: string): Promise<void> {

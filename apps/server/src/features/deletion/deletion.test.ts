@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { DAY } from '@nudge/protocol';
+import { DAY, MINUTE } from '@nudge/protocol';
 import { codeOf, connect, startTestServer } from '@nudge/testkit/server';
 import { afterAll, expect, test } from 'vitest';
 import { sendPhoto, setAvatar, setCheckIn, startSos } from '../../testing/full-account.ts';
@@ -65,4 +65,43 @@ test('deletion leaves nothing of the user but the retired pager ID', async () =>
     await server.sql('select from user_states s where head <> (select count(*) from events where user_id = s.user_id)'),
   ).toEqual([]);
   expect((await server.signUp('Samwise', sam.email)).pagerId).not.toBe(sam.pagerId);
+});
+
+async function friendsWithHistory() {
+  const [sam, maya, leo] = await Promise.all(['Sam', 'Maya', 'Leo'].map((name) => server.signUp(name)));
+  await connect(sam, maya);
+  await connect(maya, leo);
+  const { nudgeId } = await sendPhoto(sam, maya);
+  const left = () =>
+    server.sql('select id from nudges where id = $1 union all select subject_id from events where subject_id = $1', [
+      nudgeId,
+    ]);
+  return { sam, maya, leo, nudgeId, left };
+}
+
+test('contacts go on nudging while a long history is erased, and it is gone by the reply', async () => {
+  const { sam, maya, leo, nudgeId, left } = await friendsWithHistory();
+  const { deleting } = await server.context.db.atomically(async (db) => {
+    await db.query('select from nudges where id = $1 for update', [nudgeId]);
+    const deleting = sam.call('delete_account', { confirm: 'DELETE' });
+    await expect.poll(() => server.sql('select from users where id = $1', [sam.userId])).toEqual([]);
+    await sendPhoto(leo, maya);
+    expect(JSON.stringify(await maya.sync())).not.toContain(nudgeId);
+    return { deleting };
+  });
+  await deleting;
+  expect(await left()).toEqual([]);
+});
+
+test('a deletion that is cut short after the account has gone is finished later', async () => {
+  const { sam, left } = await friendsWithHistory();
+  await server.sql(`alter table events add constraint refuse check (type <> 'erased') not valid`);
+  await sam.call('delete_account', { confirm: 'DELETE' });
+  expect(await codeOf(sam.sync())).toBe('device_revoked');
+  expect(await left()).not.toEqual([]);
+
+  await server.sql('alter table events drop constraint refuse');
+  await server.advance(MINUTE);
+  expect(await left()).toEqual([]);
+  expect(await server.sql('select from erasures')).toEqual([]);
 });

@@ -1,7 +1,9 @@
 import type { SyncEvent } from '@nudge/protocol';
+import type { Context } from '../../context.ts';
 import type { EventReader, Feature, Handler } from '../../feature.ts';
-import { eraseEvents, type Transaction, transact } from '../../infra/db/transaction.ts';
+import { type Scope, type Transaction, transact } from '../../infra/db/transaction.ts';
 import { acquaintanceIds, contactIds } from '../circle/index.ts';
+import { eraseHistory, erasureJobs, queueHistory } from './history.ts';
 
 /** The same transaction, except that it writes nothing for the user and nothing that names them. */
 function without(userId: string, tx: Transaction): Transaction {
@@ -30,14 +32,12 @@ async function deleteUser(tx: Transaction, userId: string): Promise<void> {
   const { features, hash, hub, rateLimits } = tx.context;
   const otherIds = await acquaintanceIds(tx, userId);
   // The connections' own rows go with the user's.
-  for (const contactId of await contactIds(tx, userId)) {
-    for (const feature of features) await feature.onConnectionEnded?.(tx, userId, contactId);
-  }
-  for (const feature of features) await feature.onUserDeleted?.(tx, userId, otherIds);
+  const contacts = await contactIds(tx, userId);
+  for (const feature of features) await feature.onConnectionsEnded?.(tx, userId, contacts);
+  for (const feature of features) await feature.onUserDeleted?.(tx, userId);
 
   await erasePushes(tx, userId);
-  await eraseEvents(tx, otherIds, [userId]);
-  await tx.query('delete from events where user_id = $1', [userId]);
+  await queueHistory(tx, userId, otherIds);
   await tx.query(
     'insert into deleted_devices select sha256(uuid_send(id)) from devices where user_id = $1 on conflict do nothing',
     [userId],
@@ -54,12 +54,16 @@ async function deleteUser(tx: Transaction, userId: string): Promise<void> {
   tx.afterCommit(() => hub.recheck(userId));
 }
 
-/** The user and everyone they ever had a connection with must be locked. */
-export const eraseAccount = (tx: Transaction, userId: string): Promise<void> => deleteUser(without(userId, tx), userId);
+/** `scope` must lock the user and everyone they ever had a connection with. */
+export async function eraseAccount(context: Context, scope: Scope, userId: string): Promise<void> {
+  await transact(context, scope, (tx) => deleteUser(without(userId, tx), userId));
+  // The account is gone whatever happens now, and the job tries again.
+  await eraseHistory(context, userId).catch((error) => context.log.error('history could not be erased', { error }));
+}
 
 const deleteAccount: Handler<'delete_account'> = async ({ context, caller }) => {
   const { userId } = caller;
-  await transact(context, { caller, lock: (db) => acquaintanceIds(db, userId) }, (tx) => eraseAccount(tx, userId));
+  await eraseAccount(context, { caller, lock: (db) => acquaintanceIds(db, userId) }, userId);
   return {};
 };
 
@@ -76,4 +80,5 @@ const readDeleted: EventReader = async ({ db }, references) => {
 export const deletion: Feature = {
   calls: { delete_account: deleteAccount },
   events: { 'connection.deleted': readDeleted },
+  jobs: erasureJobs,
 };

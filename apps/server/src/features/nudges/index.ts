@@ -9,6 +9,6 @@ export const nudges: Feature = {
   events: { 'nudge.received': readNudges, 'nudge.sent': readNudges, 'nudge.status': readStatuses },
   snapshot: snapshotNudges,
   onConnected: resumeThread,
-  onConnectionEnded: stopRinging,
-  onUserDeleted: deleteThreads,
+  onConnectionsEnded: stopRinging,
+  deleteHistory: deleteThreads,
 };

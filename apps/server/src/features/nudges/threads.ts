@@ -1,5 +1,6 @@
 import { fromTimestamp, timings } from '@nudge/protocol';
-import { eraseEvents, type Transaction } from '../../infra/db/transaction.ts';
+import type { Queryable } from '../../infra/db/database.ts';
+import type { Transaction } from '../../infra/db/transaction.ts';
 
 const RESUMED_NUDGES = 100;
 
@@ -21,18 +22,18 @@ export async function resumeThread(tx: Transaction, userId: string, otherId: str
   }
 }
 
-/** Silences what is ringing between two people, either way. */
-export async function stopRinging(tx: Transaction, userId: string, otherId: string): Promise<void> {
+/** Silences what is ringing between a user and these others, either way. */
+export async function stopRinging(tx: Transaction, userId: string, otherIds: string[]): Promise<void> {
   const ringing = await tx.query<{ id: string; sender_id: string; recipient_id: string; created_at: string }>(
     `select id, sender_id, recipient_id, created_at from nudges
-     where (sender_id = $1 and recipient_id = $2 or sender_id = $2 and recipient_id = $1)
+     where (sender_id = $1 and recipient_id = any($2) or sender_id = any($2) and recipient_id = $1)
        and urgent and rings and created_at > $3 and coalesce(ack_at, cancelled_at) is null`,
-    [userId, otherId, new Date(tx.now - timings.ring)],
+    [userId, otherIds, new Date(tx.now - timings.ring)],
   );
   await tx.query(
     `delete from pushes where payload ->> 'subject' = 'nudge' and payload ->> 'alert' <> 'stop'
-       and (payload ->> 'from', payload ->> 'to') in (($1, $2), ($2, $1))`,
-    [userId, otherId],
+       and (payload ->> 'from' = $1 and payload ->> 'to' = any($2) or payload ->> 'to' = $1 and payload ->> 'from' = any($2))`,
+    [userId, otherIds],
   );
   for (const { id, sender_id: from, recipient_id: to, created_at } of ringing) {
     const deadline = fromTimestamp(created_at) + timings.ring;
@@ -40,14 +41,10 @@ export async function stopRinging(tx: Transaction, userId: string, otherId: stri
   }
 }
 
-export async function deleteThreads(tx: Transaction, userId: string, otherIds: string[]): Promise<void> {
-  const deleted = await tx.query<{ id: string }>(
+export async function deleteThreads(db: Queryable, userId: string, otherIds: string[]): Promise<string[]> {
+  const deleted = await db.query<{ id: string }>(
     'delete from nudges where sender_id = $1 or (sender_id = any($2) and recipient_id = $1) returning id',
     [userId, otherIds],
   );
-  await eraseEvents(
-    tx,
-    otherIds,
-    deleted.map((nudge) => nudge.id),
-  );
+  return deleted.map((nudge) => nudge.id);
 }

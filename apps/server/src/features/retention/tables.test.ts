@@ -19,6 +19,7 @@ const bounds = {
   pushes: 'its worker drops each within a day',
   media: "a quota per sender; it goes with its nudge's content, or after a day if no nudge claims it",
   media_deletions: 'its job empties it',
+  erasures: 'emptied by the deletion that fills it, or else by its job',
   sos_events: 'one active per user; ended ones for a year, and 200 per user',
   sos_updates: 'one per active SOS',
   sos_recipients: 'goes with its SOS',

@@ -1,4 +1,5 @@
-import { eraseEvents, type Transaction } from '../../infra/db/transaction.ts';
+import type { Queryable } from '../../infra/db/database.ts';
+import type { Transaction } from '../../infra/db/transaction.ts';
 import { type Round, sosPush } from './pushes.ts';
 import { SOS_TIMERS } from './timers.ts';
 
@@ -14,13 +15,13 @@ export async function replan(tx: Transaction, senderIds: string[]): Promise<void
   if (active.length > 0) tx.afterCommit(() => tx.context.scheduler.wake(SOS_TIMERS));
 }
 
-/** Neither sees the other's SOS from now on, and a responder who leaves this way has withdrawn. */
-export async function stopSharing(tx: Transaction, userId: string, otherId: string): Promise<void> {
+/** The user and each other no longer see one another's SOS, and a responder who leaves this way has withdrawn. */
+export async function stopSharing(tx: Transaction, userId: string, otherIds: string[]): Promise<void> {
   const dropped = await tx.query<Round & { active: boolean }>(
     `with ended as (
        select sos_id, sender_id, user_id, round, state = 'active' as active, responded_at is not null as responding
        from sos_recipients join sos_events on id = sos_id
-       where shared and sender_id = any($1) and user_id = any($1)
+       where shared and (sender_id = $1 and user_id = any($2) or sender_id = any($2) and user_id = $1)
      ), dropped as (
        update sos_recipients r
        set shared = false, rung = false, alerted_at = null, delivered_at = null, responded_at = null, response = null
@@ -29,10 +30,10 @@ export async function stopSharing(tx: Transaction, userId: string, otherId: stri
        update sos_events set withdrawn_by = user_id from ended where id = sos_id and active and responding
      )
      select sos_id as "sosId", sender_id as "senderId", user_id as "userId", round, active from ended`,
-    [[userId, otherId]],
+    [userId, otherIds],
   );
   for (const round of dropped.filter(({ active }) => active)) tx.push(sosPush('stop', round, tx.now));
-  await replan(tx, [userId, otherId]);
+  await replan(tx, [userId, ...otherIds]);
 }
 
 /** Whether this user can be reached may have changed. Their contacts must be locked. */
@@ -45,11 +46,7 @@ export async function announceReach(tx: Transaction, userId: string): Promise<vo
   for (const sos of concerned) tx.emit(sos.sender_id, 'sos.changed', sos.id);
 }
 
-export async function eraseSosEvents(tx: Transaction, userId: string, otherIds: string[]): Promise<void> {
-  const own = await tx.query<{ id: string }>('select id from sos_events where sender_id = $1', [userId]);
-  await eraseEvents(
-    tx,
-    otherIds,
-    own.map((sos) => sos.id),
-  );
+export async function ownSosIds(db: Queryable, userId: string): Promise<string[]> {
+  const own = await db.query<{ id: string }>('select id from sos_events where sender_id = $1', [userId]);
+  return own.map((sos) => sos.id);
 }

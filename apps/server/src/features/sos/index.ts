@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature.ts';
-import { announceReach, eraseSosEvents, replan, stopSharing } from './circle-changes.ts';
+import { announceReach, ownSosIds, replan, stopSharing } from './circle-changes.ts';
 import { confirm, respond } from './recipient-calls.ts';
 import { alertEveryone, resolve, start, update } from './sender-calls.ts';
 import { sosJobs } from './timers.ts';
@@ -26,7 +26,7 @@ export const sos: Feature = {
   jobs: sosJobs,
   onConnected: (tx, userId, otherId) => replan(tx, [userId, otherId]),
   onEntryChanged: (tx, userId) => replan(tx, [userId]),
-  onConnectionEnded: stopSharing,
+  onConnectionsEnded: stopSharing,
   onDevicesChanged: announceReach,
-  onUserDeleted: eraseSosEvents,
+  subjectsOf: ownSosIds,
 };

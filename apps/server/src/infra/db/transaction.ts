@@ -98,12 +98,3 @@ export async function transact<Result>(
     }
   }
 }
-
-/** Blanks these users' events about things that were deleted. The rows stay, so no log gets a gap. */
-export async function eraseEvents(db: Queryable, userIds: string[], subjectIds: string[]): Promise<void> {
-  await db.query(
-    `update events set type = 'erased', subject_id = null
-     where user_id = any($1) and subject_id in (select unnest($2::uuid[]))`,
-    [userIds, subjectIds],
-  );
-}
