@@ -12,10 +12,11 @@ const SHARED_FIELDS = `
   'update', (select json_build_object('type', type, 'envelope', envelope, 'key', keys ->> $3::text)
              from sos_updates where sos_id = s.id)`;
 
-// A local push address needs an open socket, so it counts only as one.
+// A local push address needs an open socket, so it counts only as one. Sockets are looked up once for the circle.
 const REACHABLE = `
   exists (select from devices d where d.user_id = m.user_id and d.push is not null and d.push ->> 'service' <> 'local')
-  or exists (select from connected_devices d where d.user_id = m.user_id)`;
+  or m.user_id in (
+    select user_id from connected_devices where user_id = any(array(select other_id from connections where owner_id = $2)))`;
 
 const AS_SENDER = `
   select json_build_object('role', 'sender', ${SHARED_FIELDS}, 'nextAlertAt', ${iso('s.next_alert_at')},
