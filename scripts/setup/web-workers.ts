@@ -12,10 +12,13 @@ const NOT_CACHED = /^\/(index\.html|metadata\.json)$/;
 
 const shared: BuildOptions = { bundle: true, minify: true, target: 'es2022', tsconfig: join(SOURCES, 'tsconfig.json') };
 
-/** Adds to an Expo web export what Metro does not build: the database worker, the icons and the service worker. */
+/** Adds to an Expo web export what Metro does not build: the workers, the microphone's worklet and the icons. */
 export async function addWorkers(output: string): Promise<void> {
   const worker = await bundleHashed(output, 'database-worker.ts', { format: 'esm', loader: { '.wasm': 'file' } });
-  const boot = await bundleHashed(output, 'boot.ts', { define: { DATABASE_WORKER_URL: JSON.stringify(worker) } });
+  const worklet = await bundleHashed(output, 'microphone-worklet.ts', { format: 'esm' });
+  const boot = await bundleHashed(output, 'boot.ts', {
+    define: { DATABASE_WORKER_URL: JSON.stringify(worker), MICROPHONE_WORKLET_URL: JSON.stringify(worklet) },
+  });
   const page = join(output, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('<title>', `<script src="${boot}"></script>\n<title>`));
 
