@@ -145,10 +145,12 @@ test('signing out names what would be lost or left running, and the pager ID out
   await sam.field('Nudge').fill('Are you up?');
   await sam.button('Send').click();
   await sam.testId('nudge').waitFor();
+  await sam.field('Nudge').fill('And another thing');
   await sam.goHome();
   await sam.button('Settings').click();
   await sam.button('Sign out').click();
   await sam.text('1 nudge to Maya has not been sent').waitFor();
+  await sam.text('The nudge that you began for Maya will be lost').waitFor();
   await sam.text('Your check-in timer keeps running').waitFor();
   expect(await axeViolations(sam.page)).toEqual([]);
   await sam.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { axeViolations, openStage } from './harness/index.ts';
-import { expectStatus, nudgeWith, received, samAndMaya } from './harness/thread.ts';
+import { expectStatus, limitUploads, nudgeWith, received, reloadOnceSaved, samAndMaya } from './harness/thread.ts';
 import { drawHalves, GPS_MARK, heic, lookAt, withPhoneExif } from './photos/index.ts';
 
 async function choose(visitor, name, buffer) {
@@ -9,6 +9,16 @@ async function choose(visitor, name, buffer) {
     visitor.button('Add a photo').click(),
   ]);
   await chooser.setFiles({ name, buffer, mimeType: `image/${name.split('.')[1]}` });
+}
+
+function storedDrafts({ page }) {
+  return page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const store = (await done(indexedDB.open('files'))).transaction('values').objectStore('values');
+    const files = await done(store.getAll(IDBKeyRange.bound('draft-', 'draft.')));
+    return files.map((bytes) => ({ readable: new TextDecoder().decode(bytes.subarray(0, 64)).includes('JFIF') }));
+  });
 }
 
 test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the sender is told why not', async () => {
@@ -36,8 +46,11 @@ test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the s
   expect(await axeViolations(sam.page)).toEqual([]);
   await sam.goHome();
   await sam.openThread('Maya');
+  await reloadOnceSaved(sam);
+  expect(await storedDrafts(sam)).toEqual([{ readable: false }]);
   expect(await sendPreviewed()).toEqual({ width: 1536, height: 2048, corners: ['red', 'blue'] });
   await expectStatus(nudgeWith(sam, 'The view'), 'Delivered');
+  expect(await storedDrafts(sam)).toEqual([]);
 
   const seeThrough = await drawHalves(sam.page, 'image/png', 300, 200, 'transparent');
   await choose(sam, 'logo.png', seeThrough);
@@ -76,21 +89,13 @@ test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the s
   expect(await sam.field('Nudge').inputValue()).toBe('Still here');
   expect(await sam.button('Photo to send').count()).toBe(0);
 
-  const network = await sam.context.newCDPSession(sam.page);
-  const limitUploads = (uploadThroughput) =>
-    network.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 0,
-      downloadThroughput: -1,
-      uploadThroughput,
-    });
-  await limitUploads(4000);
+  await limitUploads(sam, 4000);
   await choose(sam, 'IMG_1.jpeg', sideways);
   await sam.button('Photo to send').waitFor();
   await sam.button('Send').click();
   const progress = sam.role('progressbar', 'Uploading');
   await expect.poll(async () => Number(await progress.getAttribute('aria-valuenow'))).toBeGreaterThan(0);
-  await limitUploads(-1);
+  await limitUploads(sam, -1);
   await expectStatus(nudgeWith(sam, 'Still here'), 'Delivered');
   expect(await progress.count()).toBe(0);
 

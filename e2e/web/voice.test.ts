@@ -2,9 +2,27 @@ import { limits } from '@nudge/protocol';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import { expect, test } from 'vitest';
 import { axeViolations, openStage, phrase } from './harness/index.ts';
-import { nudgeWith, passTime, received, samAndMaya, takeClock } from './harness/thread.ts';
+import {
+  limitUploads,
+  nudgeWith,
+  passTime,
+  received,
+  reloadOnceSaved,
+  samAndMaya,
+  takeClock,
+} from './harness/thread.ts';
 
-test('a voice nudge is recorded, reviewed and sent as AAC-LC in MP4, and plays with progress', async () => {
+function loudestSample({ page }, bytes) {
+  return page.evaluate(
+    async (bytes) => {
+      const sound = await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(new Uint8Array(bytes).buffer);
+      return sound.getChannelData(0).reduce((loudest, sample) => Math.max(loudest, sample), 0);
+    },
+    [...bytes],
+  );
+}
+
+test('a voice nudge outlasts a reload, is sent as AAC-LC in MP4 with progress, and plays', async () => {
   const stage = await openStage();
   const { sam, maya } = await samAndMaya(stage);
   await sam.openThread('Maya');
@@ -17,10 +35,21 @@ test('a voice nudge is recorded, reviewed and sent as AAC-LC in MP4, and plays w
   await expect.poll(loudest).toBeGreaterThan(10);
   await sam.text(/0:(0[2-9]|[1-5]\d).? of/).waitFor();
   expect(await axeViolations(sam.page)).toEqual([]);
+  const asked = sam.page.waitForEvent('dialog');
+  await sam.page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
   await sam.button('Stop recording').click();
+  await sam.button('Remove recording').waitFor();
+  await reloadOnceSaved(sam);
   await sam.button(/^Play voice nudge/).click();
   await sam.button('Pause').waitFor();
+
+  await limitUploads(sam, 2000);
   await sam.button('Send').click();
+  const progress = sam.role('progressbar', 'Uploading');
+  await expect.poll(async () => Number(await progress.getAttribute('aria-valuenow'))).toBeGreaterThan(0);
+  await limitUploads(sam, -1);
+  await progress.waitFor({ state: 'detached' });
 
   const { id, content, urgent } = await received(maya, sam, 1);
   const bytes = await maya.engine.nudges.media(id);
@@ -28,6 +57,7 @@ test('a voice nudge is recorded, reviewed and sent as AAC-LC in MP4, and plays w
   expect(urgent).toBe(true);
   expect(await file.getMimeType()).toBe('audio/mp4; codecs="mp4a.40.2"');
   expect(content.durationMs).toBeGreaterThan(1000);
+  expect(await loudestSample(sam, bytes)).toBeGreaterThan(0.05);
   expect(Math.abs((await file.computeDuration()) * 1000 - content.durationMs)).toBeLessThan(100);
 
   await maya.engine.nudges.send(sam.userId, { kind: 'voice', bytes, durationMs: content.durationMs, text: 'Echo' });

@@ -1,10 +1,12 @@
 import type { NudgeView } from '@nudge/client';
-import type { Locator } from 'playwright-core';
+import type { CDPSession, Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import type { Counterpart } from './counterpart.ts';
 import type { Stage, VisitOptions } from './stage.ts';
 import { phrase, withoutMarks } from './text.ts';
 import type { Visitor } from './visitor.ts';
+
+const networkSessions = new WeakMap<Page, CDPSession>();
 
 export interface Pair {
   /** In the browser, on Home. */
@@ -46,6 +48,20 @@ export async function received(person: Counterpart, from: { userId: string }, co
 
 export async function expectState(person: Counterpart, nudgeId: string, state: NudgeView['state']): Promise<void> {
   await expect.poll(async () => (await person.engine.nudges.get(nudgeId))?.state).toBe(state);
+}
+
+/** In bytes a second, or -1 for no limit. */
+export async function limitUploads({ context, page }: Visitor, uploadThroughput: number): Promise<void> {
+  const session = networkSessions.get(page) ?? (await context.newCDPSession(page));
+  networkSessions.set(page, session);
+  const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput };
+  await session.send('Network.emulateNetworkConditions', conditions);
+}
+
+/** Waits until the page would no longer ask before it is left. */
+export async function reloadOnceSaved({ page }: Visitor): Promise<void> {
+  await page.waitForFunction(() => dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await page.reload();
 }
 
 /** Gives the page a clock that `passTime` can move. It reloads the page. */

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { PAGER_LOCK } from './browser/messages';
 import type { Obstacle } from './tab';
+import { reloadWithoutAsking } from './unsaved.web';
 
 // One tab at a time can hold the database. A lock decides which.
 
@@ -44,7 +45,7 @@ export function claimTab(letGo: () => void): Promise<void> {
           if (options.signal?.aborted && !held) return;
           if (!held) return failed(error);
           letGo();
-          window.location.reload();
+          reloadWithoutAsking();
         });
     }
 

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Banner, Confirm } from '@/design';
 import { type AsyncAction, useEngine, useEngineState } from '@/engine';
 import { formatDayAndClock, t } from '@/locale';
+import { hasDraft } from '@/platform/drafts';
 import { toastFailure } from './feedback';
 
 interface Props {
@@ -35,12 +36,18 @@ function useUnsentWarnings(): string[] {
   return unsent.length > 0 ? unsent : [t('Your latest changes have not reached the server, and will be lost.')];
 }
 
+function useDraftWarnings(): string[] {
+  return useEngineState((state) => state.contacts)
+    .filter(({ userId }) => hasDraft(userId))
+    .map(({ displayName: name }) => t('The nudge that you began for {{name}} will be lost.', { name }));
+}
+
 /** Says all that leaving this account on this device would lose or leave running. Mount it to ask. */
 export function SignOutConfirm({ action, ...dialog }: Props): ReactElement {
   const engine = useEngine();
   const sosPhase = useEngineState((state) => state.ownSos?.phase);
   const checkIn = useEngineState((state) => state.checkIn);
-  const unsent = useUnsentWarnings();
+  const unsent = [...useUnsentWarnings(), ...useDraftWarnings()];
   const sosWarnings = {
     starting: t('Your SOS has not gone out yet. If you sign out, nobody will be alerted.'),
     active: t('Your SOS stays active, and this device stops sharing your location. If you are safe, say so first.'),

@@ -1,7 +1,7 @@
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorRole, IconButton, radius, space, Text, useAnnouncement, useTheme } from '@/design';
+import { type ColorRole, IconButton, ProgressRing, radius, space, Text, useAnnouncement, useTheme } from '@/design';
 import { formatTimer, t } from '@/locale';
 import { usePlayback } from './usePlayback';
 
@@ -10,9 +10,11 @@ interface Props {
   durationMs: number;
   /** The colour of text on the ground that it stands on. */
   pen: ColorRole;
+  /** From 0 to 1, while it is being uploaded. */
+  uploaded?: number;
 }
 
-export function VoicePlayer({ load, durationMs, pen }: Props): ReactElement {
+export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactElement {
   const { colors } = useTheme();
   const { playing, positionMs, error, toggle } = usePlayback(load);
   useAnnouncement(error);
@@ -44,6 +46,14 @@ export function VoicePlayer({ load, durationMs, pen }: Props): ReactElement {
           {positionMs > 0 ? formatTimer(positionMs) : length}
         </Text>
       </View>
+      {uploaded !== undefined && (
+        <View style={styles.uploading}>
+          <ProgressRing progress={uploaded} size={20} thickness={3} color={pen} track="scrim" label={t('Uploading')} />
+          <Text variant="caption" strong color={pen} aria-hidden>
+            {t('Uploading')}
+          </Text>
+        </View>
+      )}
       {error !== undefined && (
         <Text role="alert" variant="label" strong color={pen}>
           {error}
@@ -56,6 +66,7 @@ export function VoicePlayer({ load, durationMs, pen }: Props): ReactElement {
 const styles = StyleSheet.create({
   player: { width: 228, maxWidth: '100%', flexShrink: 1, gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  uploading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bar: { flex: 1, height: 6, borderRadius: radius.pill, overflow: 'hidden' },
   track: { opacity: 0.25 },
   played: { flex: 1, minWidth: 6, borderRadius: radius.pill },

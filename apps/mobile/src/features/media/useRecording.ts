@@ -2,6 +2,7 @@ import { limits } from '@nudge/protocol';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { t } from '@/locale';
 import { DeviceError } from '@/platform/device-error';
+import { askBeforeLeaving } from '@/platform/unsaved';
 import { type Recorder, type Recording, startRecording } from '@/platform/voice';
 
 export interface RecordingProgress {
@@ -74,6 +75,7 @@ export function useRecording(onEnd: (recording: Promise<Recording | null>) => vo
     };
   });
   useEffect(() => record(), []);
+  useEffect(() => (phase === 'recording' ? askBeforeLeaving() : undefined), [phase]);
 
   return { phase, ...meter, stop, discard };
 }

@@ -2,8 +2,7 @@ import type { NudgeView } from '@nudge/client';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorRole, Icon, radius, Sticker, space, Tag, Text, useTheme } from '@/design';
-import { useEngine } from '@/engine';
-import { NudgePhoto, VoicePlayer } from '@/features/media';
+import { NudgePhoto, NudgeVoice } from '@/features/media';
 import { t } from '@/locale';
 
 function lookOf({ state, content, urgent, direction }: NudgeView): { ground: ColorRole; pen: ColorRole } {
@@ -22,7 +21,6 @@ function unreadableWords(reason: 'other_device' | 'newer'): string {
 
 export function Bubble({ nudge, name }: { nudge: NudgeView; name: string }): ReactElement {
   const { colors, shadow } = useTheme();
-  const engine = useEngine();
   const { content, urgent } = nudge;
   const sent = nudge.direction === 'sent';
   const { ground, pen } = lookOf(nudge);
@@ -64,9 +62,7 @@ export function Bubble({ nudge, name }: { nudge: NudgeView; name: string }): Rea
           label={sent ? t('Photo from you') : t('Photo from {{name}}', { name })}
         />
       )}
-      {content.kind === 'voice' && (
-        <VoicePlayer load={() => engine.nudges.media(nudge.id)} durationMs={content.durationMs} pen={pen} />
-      )}
+      {content.kind === 'voice' && <NudgeVoice nudgeId={nudge.id} durationMs={content.durationMs} pen={pen} />}
       {content.kind === 'unreadable' && (
         <Text variant="label" color={pen}>
           {unreadableWords(content.reason)}

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton, space, Text, useTheme } from '@/design';
 import { DraftPhoto, VoicePlayer } from '@/features/media';
 import { t } from '@/locale';
-import type { Attachment } from './useDraft';
+import type { Attachment } from '@/platform/drafts';
 
 export function AttachmentPreview({
   attachment,

@@ -124,7 +124,7 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
                 <IconButton icon="sticker" label={t('Stickers')} onPress={() => setOpen('stickers')} />
                 <IconButton
                   icon="photo"
-                  label={t('Add a photo')}
+                  label={attachment?.kind === 'photo' ? t('Choose another photo') : t('Add a photo')}
                   disabled={!takesPhotos}
                   onPress={() => (hasCamera ? setOpen('photo_sources') : attachPhoto(pickPhoto('library')))}
                 />

@@ -3,9 +3,11 @@ import { parseInput, typedNudgeText } from '@nudge/protocol';
 import { useState } from 'react';
 import { errorMessage, useEngine } from '@/engine';
 import { DeviceError } from '@/platform/device-error';
+import type { Attachment } from '@/platform/drafts';
 import { isExpected } from '@/platform/error-message';
 import { reportError } from '@/platform/errors';
-import { type Attachment, type ComposerDraft, useDraft } from './useDraft';
+import { askBeforeLeaving } from '@/platform/unsaved';
+import { type ComposerDraft, useDraft } from './useDraft';
 
 export interface Problem {
   message: string;
@@ -14,10 +16,9 @@ export interface Problem {
 
 export interface Composing extends ComposerDraft {
   canSend: boolean;
-  /** A photo or recording is being converted. */
+  /** A photo or recording is being converted or read. */
   preparing: boolean;
   problem: Problem | undefined;
-  clearProblem: () => void;
   attach: (work: Promise<Attachment | null>) => Promise<void>;
   send: () => void;
   sendSticker: (stickerId: string) => void;
@@ -27,10 +28,16 @@ export function useComposer(contactId: string, onSend: () => void): Composing {
   const engine = useEngine();
   const draft = useDraft(contactId);
   const [preparingCount, setPreparingCount] = useState(0);
-  const [problem, setProblem] = useState<Problem>();
-  const preparing = preparingCount > 0;
+  const [ownProblem, setProblem] = useState<Problem>();
+  const { storageProblem } = draft;
+  const problem = ownProblem ?? (storageProblem ? { message: storageProblem, fixInSettings: false } : undefined);
+  const preparing = preparingCount > 0 || draft.restoring;
   const canSend = !preparing && (draft.attachment !== null || draft.text.trim() !== '');
-  const clearProblem = (): void => setProblem(undefined);
+
+  function clearProblem(): void {
+    setProblem(undefined);
+    draft.clearProblem();
+  }
 
   function explain(cause: unknown): void {
     if (!isExpected(cause)) reportError(cause);
@@ -40,12 +47,14 @@ export function useComposer(contactId: string, onSend: () => void): Composing {
   async function attach(work: Promise<Attachment | null>): Promise<void> {
     clearProblem();
     setPreparingCount((count) => count + 1);
+    const stopAsking = askBeforeLeaving();
     try {
       const attachment = await work;
       if (attachment) draft.change({ attachment });
     } catch (cause) {
       explain(cause);
     } finally {
+      stopAsking();
       setPreparingCount((count) => count - 1);
     }
   }
@@ -53,7 +62,7 @@ export function useComposer(contactId: string, onSend: () => void): Composing {
   async function queue(nudge: Draft): Promise<void> {
     clearProblem();
     onSend();
-    await engine.nudges.send(contactId, nudge, { urgent: draft.urgent });
+    await engine.nudges.send(contactId, nudge, { urgent: draft.urgent }).finally(askBeforeLeaving());
   }
 
   async function send(): Promise<void> {

@@ -1,56 +1,52 @@
+import type { Engine } from '@nudge/client';
 import { useSyncExternalStore } from 'react';
-import { useMe, usePreference } from '@/engine';
-import type { Photo } from '@/platform/photo';
+import { useEngine, useMe, usePreference } from '@/engine';
+import { type DraftExtras, draftTextKey } from '@/platform/drafts';
 import { getPreference } from '@/platform/preferences';
-import type { Recording } from '@/platform/voice';
+import { Extras, type ExtrasState } from './extras';
 
-export type Attachment = ({ kind: 'photo' } & Photo) | ({ kind: 'voice' } & Recording);
-
-interface Extras {
-  urgent: boolean;
-  attachment: Attachment | null;
-}
-
-export interface ComposerDraft extends Extras {
+export interface ComposerDraft extends ExtrasState {
   text: string;
   setText: (text: string) => void;
-  change: (changes: Partial<Extras>) => void;
+  change: (changes: Partial<DraftExtras>) => void;
+  clearProblem: () => void;
   /** Empties the draft. The result puts it back, in front of whatever was typed since. */
   take: () => () => void;
 }
 
-const NO_EXTRAS: Extras = { urgent: false, attachment: null };
 const extrasByThread = new Map<string, Extras>();
-const listeners = new Set<() => void>();
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+function extrasOf(engine: Engine, deviceId: string, contactId: string): Extras {
+  const thread = `${deviceId} ${contactId}`;
+  const extras = extrasByThread.get(thread) ?? new Extras(contactId, () => engine.getState().me?.deviceId === deviceId);
+  extrasByThread.set(thread, extras);
+  return extras;
 }
 
-/** The text outlives the app. A photo or recording outlives the screen, and is never written down unencrypted. */
+/** The text, and a photo or recording with its urgency, outlive the app. */
 export function useDraft(contactId: string): ComposerDraft {
-  const textKey = `draft.${contactId}`;
-  const thread = `${useMe().deviceId} ${contactId}`;
+  const textKey = draftTextKey(contactId);
   const [storedText, storeText] = usePreference(textKey);
-  const readExtras = (): Extras => extrasByThread.get(thread) ?? NO_EXTRAS;
-  const extras = useSyncExternalStore(subscribe, readExtras);
+  const extras = extrasOf(useEngine(), useMe().deviceId, contactId);
+  const state = useSyncExternalStore(extras.subscribe, () => extras.state);
   const text = storedText ?? '';
   const setText = (next: string): void => storeText(next || null);
 
-  function change(changes: Partial<Extras>): void {
-    extrasByThread.set(thread, { ...readExtras(), ...changes });
-    for (const listener of listeners) listener();
-  }
-
   function take(): () => void {
     setText('');
-    change(NO_EXTRAS);
+    extras.change({ urgent: false, attachment: null });
     return () => {
       setText([text, getPreference(textKey)].filter(Boolean).join('\n'));
-      change(extras);
+      extras.change({ urgent: state.urgent, attachment: state.attachment });
     };
   }
 
-  return { text, ...extras, setText, change, take };
+  return {
+    ...state,
+    text,
+    setText,
+    take,
+    change: (changes) => extras.change(changes),
+    clearProblem: () => extras.clearProblem(),
+  };
 }

@@ -5,6 +5,7 @@ import { Banner, IconButton, Screen, space, Text, useTheme } from '@/design';
 import { useContact, useEngineState, useLookingAtThread } from '@/engine';
 import { useIsTakenOver } from '@/features/ringing';
 import { t } from '@/locale';
+import { AttachmentPreview } from '../composer/AttachmentPreview';
 import { Composer } from '../composer/Composer';
 import { useDraft } from '../composer/useDraft';
 import { History } from './History';
@@ -16,9 +17,10 @@ import { useReportSeen } from './useReportSeen';
 import { useThread } from './useThread';
 
 function Gone({ contactId }: { contactId: string }): ReactElement {
-  const { text } = useDraft(contactId);
+  const { text, attachment, change } = useDraft(contactId);
   return (
     <View style={styles.inset}>
+      {attachment && <AttachmentPreview attachment={attachment} onRemove={() => change({ attachment: null })} />}
       {text !== '' && (
         <Text selectable variant="label" color="inkMuted" numberOfLines={6}>
           {t('Not sent: {{text}}', { text })}
