@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountCalls } from './account/calls.ts';
 import { checkInCalls } from './check-in/calls.ts';
 import { circleCalls } from './circle/calls.ts';

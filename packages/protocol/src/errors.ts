@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every refusal that the server gives: its HTTP status and the sentence that people read. */
 export const serverErrors = {

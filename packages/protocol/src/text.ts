@@ -1,6 +1,6 @@
 import { utf8 } from '@scure/base';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from './limits.ts';
 
 /** Characters as people see them: a family emoji is one. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerErrorCode } from './errors.ts';
 
 /** Lower case only, because ids are compared as text and signed. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BlobAddress } from '../infra/media-store/store.ts';
 import { StartupError } from '../infra/startup-error.ts';
 import { migrations } from '../migrations/index.ts';

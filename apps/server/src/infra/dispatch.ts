@@ -1,5 +1,5 @@
 import { type CallName, calls, isPagerError, PagerError, parseInput } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context.ts';
 import type { Caller } from '../feature.ts';
 import { assertLive } from './auth/standing.ts';

@@ -11,7 +11,7 @@ import {
   PagerError,
   timings,
 } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Exchange, Network } from '../ports.ts';
 import { Alarm, type Tasks } from '../tasks.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from '../limits.ts';
 import { pushAddress } from '../push/schemas.ts';
 import { sealedFor } from '../sealing/schemas.ts';

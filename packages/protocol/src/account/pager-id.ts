@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { compactCode } from '../text.ts';
 import { typedServerUrl } from './server-address.ts';
 

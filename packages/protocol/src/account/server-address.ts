@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const ADDRESS = /^(?:(https?):\/\/)?([\p{L}\d.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#].*)?$/iu;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;

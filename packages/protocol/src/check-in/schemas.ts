@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { sealedForDevice } from '../sealing/schemas.ts';
 import { id, timestamp } from '../wire.ts';
 

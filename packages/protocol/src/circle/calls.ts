@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { typedPagerId } from '../account/pager-id.ts';
 import { type Call, id, nothing } from '../wire.ts';
 import { circleEntry, connection, reportReasons, typedReportNote } from './schemas.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pagerId } from '../account/pager-id.ts';
 import { deviceKeys, profile } from '../account/schemas.ts';
 import { limits } from '../limits.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from '../limits.ts';
 import { sealedForDevice } from '../sealing/schemas.ts';
 import { typedText } from '../text.ts';

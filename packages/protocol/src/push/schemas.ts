@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id } from '../wire.ts';
 
 const token = z.string().regex(/^[\w:.+/=-]{1,4096}$/);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from '../limits.ts';
 import { envelopeText, sealedForCircle, sealedForPair } from '../sealing/schemas.ts';
 import { type Call, id, nothing, timestamp } from '../wire.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { compactCode } from '../text.ts';
 
 /** Mobile networks in most countries connect it to their own emergency number. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { errorBody } from '../errors.ts';
 import { pushPayload } from '../push/schemas.ts';
 import { timestamp } from '../wire.ts';

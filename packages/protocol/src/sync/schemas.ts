@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pagerId } from '../account/pager-id.ts';
 import { account } from '../account/schemas.ts';
 import { checkIn } from '../check-in/schemas.ts';

@@ -1,6 +1,6 @@
 import { PagerError, SECOND } from '@nudge/protocol';
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../../context.ts';
 import { perContext } from '../../feature.ts';
 import { isTransient, parseReply, post, type Reply } from '../../infra/outbound.ts';

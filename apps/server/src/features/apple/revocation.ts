@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, parseInput, SECOND } from '@nudge/protocol';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../../context.ts';
 import { type Transaction, transact } from '../../infra/db/transaction.ts';
 import { parseReply } from '../../infra/outbound.ts';

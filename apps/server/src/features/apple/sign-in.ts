@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { HOUR, MINUTE, PagerError, typedEmail } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Handler } from '../../feature.ts';
 import { finishSignIn } from '../account/index.ts';
 import { appleService } from './apple-service.ts';

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { encodedBytes, id, PagerError, timings } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../../context.ts';
 
 export const MEDIA_ROUTE = '/v1/media/:mediaId';

@@ -1,7 +1,7 @@
 import { PagerError, SECOND, timings, toTimestamp } from '@nudge/protocol';
 import { jwtVerify, SignJWT } from 'jose';
 import { LruMap } from 'toad-cache';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Caller, Viewer } from '../../feature.ts';
 import type { Clock } from '../clock.ts';
 

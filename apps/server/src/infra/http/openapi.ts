@@ -8,7 +8,7 @@ import {
   type ServerErrorCode,
   serverErrors,
 } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const ANY_CALL: ServerErrorCode[] = ['invalid_input', 'too_large', 'rate_limited', 'overloaded', 'unavailable'];
 const ANY_DEVICE_CALL: ServerErrorCode[] = ['unauthorized', 'device_revoked', 'device_unknown', 'suspended'];

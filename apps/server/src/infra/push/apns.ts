@@ -1,7 +1,7 @@
 import type { OutgoingHttpHeaders } from 'node:http2';
 import { MINUTE, type PushPayload, SECOND } from '@nudge/protocol';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Config } from '../../config.ts';
 import type { Clock } from '../clock.ts';
 import { isTransient, parseReply } from '../outbound.ts';

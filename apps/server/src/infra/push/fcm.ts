@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE, type PushPayload, pushWireNames, SECOND } from '@nudge/protocol';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Config } from '../../config.ts';
 import type { Clock } from '../clock.ts';
 import { isTransient, parseReply, post, type Reply } from '../outbound.ts';

@@ -1,5 +1,5 @@
 import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import { appleId, appleKeyFile, fileWith } from '../key-files.ts';
 import { address, listOf, type Setting } from '../settings.ts';
 import { parsePushHost } from './web-push-hosts.ts';

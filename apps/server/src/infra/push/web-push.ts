@@ -2,7 +2,7 @@ import { createPrivateKey, generateKeyPairSync } from 'node:crypto';
 import { HOUR, PagerError, type PushPayload, SECOND } from '@nudge/protocol';
 import { SignJWT } from 'jose';
 import { Lru } from 'toad-cache';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Config } from '../../config.ts';
 import type { Clock } from '../clock.ts';
 import type { Queryable } from '../db/database.ts';

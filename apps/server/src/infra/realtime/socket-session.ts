@@ -7,7 +7,7 @@ import {
   type ServerFrame,
   toTimestamp,
 } from '@nudge/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../../context.ts';
 import { type Dispatch, isCallName, toRefusal } from '../dispatch.ts';
 import type { Outlet } from './outlet.ts';
