@@ -3,6 +3,7 @@ import { chmod, cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
+import { builtinsAsTheyAre } from './package/builtins.ts';
 import { licenceNotices } from './package/notices.ts';
 import { APP, inTurn, ROOT } from './setup/step.ts';
 import { ensureWebBuild } from './setup/web-build.ts';
@@ -27,10 +28,14 @@ await inTurn('package', async () => {
     define: { PACKAGED_WEB_FOLDER: '"web"' },
     // Bundled CommonJS libraries require Node's own modules.
     banner: { js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);` },
+    plugins: [builtinsAsTheyAre],
     metafile: true,
     logLevel: 'warning',
   });
-  await writeFile(join(OUTPUT, 'LICENCES.txt'), licenceNotices(Object.keys(metafile.inputs)));
+  await writeFile(
+    join(OUTPUT, 'LICENCES.txt'),
+    licenceNotices(Object.keys(metafile.inputs).filter((file) => !file.startsWith('builtin:'))),
+  );
   await cp(join(APP, 'dist'), join(OUTPUT, 'web'), { recursive: true });
   await cp(join(ROOT, 'scripts/package/launcher.js'), join(ROOT, manifest.bin.nudge));
   await chmod(join(ROOT, manifest.bin.nudge), 0o755);

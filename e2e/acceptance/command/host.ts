@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createTestDatabase, type TestDatabase } from '@nudge/testkit/postgres';
 import { type MailSink, startMailSink } from '@nudge/testkit/server';
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { type App, openApp } from './app.ts';
 import { NudgeProcess, type Result, type RunOptions } from './process.ts';
@@ -84,6 +85,13 @@ export class Host {
     const port = this.url ? new URL(this.url).port : '0';
     this.server = this.launch(['serve', '--port', port, '--data', join(this.folder, 'data')], this.env);
     this.url = await this.server.until(() => /running at (\S+)\n/.exec(this.server.stdout)?.[1]);
+  }
+
+  async sql(statements: string): Promise<void> {
+    if (!this.database) throw new Error('A private Postgres is reached only by its server.');
+    const client = new pg.Client({ connectionString: this.database.url });
+    await client.connect();
+    await client.query(statements).finally(() => client.end());
   }
 
   shell(): Shell {

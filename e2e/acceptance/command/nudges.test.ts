@@ -122,3 +122,20 @@ test("another person's text cannot pose as a line of the command's own", async (
   const { stdout } = await ben.run('waiting');
   expect(stdout).toMatch(/^[^\n\u2028\u202e]* from Ana [^\n\u2028\u202e]*Bank: pay.now\n$/);
 });
+
+test("the exit code speaks of the command's own change, whatever else is stuck in the outbox", async () => {
+  const host = await startHost();
+  const [ana, ben] = await host.circle('Ana', 'Ben');
+  const { id } = await ben.json('send', 'Ana', 'Call me');
+  await host.sql(`alter table reports add constraint broken check (false);
+    alter table nudges add constraint broken check (ack_at is null)`);
+
+  expect((await ana.run('report', 'Ben')).code).toBe(3);
+  expect((await ana.run('ack', id)).code).toBe(3);
+  expect(await ana.json('favourite', 'Ben')).toMatchObject({ isFavourite: true });
+  // It queues nothing new, and the first is still waiting.
+  expect((await ana.run('ack', id)).code).toBe(3);
+
+  await host.sql('alter table nudges drop constraint broken');
+  expect(await ana.json('ack', id)).toMatchObject({ state: 'acknowledged' });
+});

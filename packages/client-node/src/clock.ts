@@ -15,4 +15,4 @@ function after(delayMs: number, callback: () => void): Cancel {
   return () => clearTimeout(timer);
 }
 
-export const systemClock: Clock = { wallTime: () => Date.now(), monotonicTime: () => performance.now(), after };
+export const systemClock: Clock = { wallTime: () => Date.now(), monotonicTime: () => process.uptime() * 1000, after };

@@ -1,8 +1,7 @@
-import { request as httpRequest, type OutgoingHttpHeaders } from 'node:http';
-import { request as httpsRequest } from 'node:https';
+import type { OutgoingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import type { Exchange, Network, SocketHandlers } from '@nudge/client';
-import { WebSocket } from 'ws';
+import type { Exchange, Network, Socket, SocketHandlers } from '@nudge/client';
+import type { WebSocket } from 'ws';
 
 const UPLOAD_CHUNK_BYTES = 64 * 1024;
 
@@ -16,7 +15,9 @@ interface Request {
 function exchange(url: string, { method, headers, body = new Uint8Array(), onProgress }: Request): Exchange<Buffer> {
   const controller = new AbortController();
   const reply = new Promise<{ status: number; body: Buffer }>((resolve, reject) => {
-    const request = (url.startsWith('https:') ? httpsRequest : httpRequest)(url, {
+    // An import of node:http would load all of undici with it.
+    const scheme = url.startsWith('https:') ? 'node:https' : 'node:http';
+    const request = (process.getBuiltinModule(scheme) as typeof import('node:http')).request(url, {
       method,
       headers: method === 'GET' ? headers : { ...headers, 'content-length': body.length },
       signal: controller.signal,
@@ -40,14 +41,24 @@ function asText({ reply, abort }: Exchange<Buffer>): Exchange<string> {
   return { reply: reply.then(({ status, body }) => ({ status, body: body.toString() })), abort };
 }
 
-export function connectWebSocket(url: string, handlers: SocketHandlers): WebSocket {
-  const socket = new WebSocket(url, { perMessageDeflate: false });
-  socket.on('open', () => handlers.onOpen());
-  socket.on('message', (data) => handlers.onText(data.toString()));
-  socket.on('close', () => handlers.onClose());
-  // A close follows every error, and is all that the engine acts on.
-  socket.on('error', () => {});
-  return socket;
+/** Most commands open no socket, and its library loads all of Node's TLS and compression. */
+function openSocket(url: string, handlers: SocketHandlers): Socket {
+  let socket: WebSocket | undefined;
+  let isClosed = false;
+  import('./socket.ts')
+    .then(({ connectWebSocket }) => {
+      if (isClosed) handlers.onClose();
+      else socket = connectWebSocket(url, handlers);
+    })
+    .catch(() => handlers.onClose());
+  return {
+    send: (text) => socket?.send(text),
+    close(): void {
+      isClosed = true;
+      // A closing handshake would keep the process alive for 30 s on a dead link.
+      socket?.terminate();
+    },
+  };
 }
 
 export const nodeNetwork: Network = {
@@ -60,11 +71,7 @@ export const nodeNetwork: Network = {
     return asText(exchange(url, { method: 'PUT', headers, body, onProgress }));
   },
   download: (url) => exchange(url, { method: 'GET' }),
-  openSocket(url, handlers) {
-    const socket = connectWebSocket(url, handlers);
-    // A closing handshake would keep the process alive for 30 s on a dead link.
-    return { send: (text) => socket.send(text), close: () => socket.terminate() };
-  },
+  openSocket,
   // Node is told nothing about the machine's connectivity.
   onConnectivity: () => () => {},
 };

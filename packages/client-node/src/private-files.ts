@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Files, Secrets } from '@nudge/client';
@@ -24,7 +23,7 @@ async function flushFolder(path: string): Promise<void> {
 
 async function writeWhole(path: string, content: string | Uint8Array): Promise<void> {
   await mkdir(dirname(path), { recursive: true, mode: PRIVATE_FOLDER });
-  const draft = `${path}.${randomUUID()}.part`;
+  const draft = `${path}.${crypto.randomUUID()}.part`;
   try {
     await writeFile(draft, content, { mode: PRIVATE_FILE, flush: true });
     await rename(draft, path);

@@ -4,6 +4,7 @@ import type {
   DailyTime,
   DeviceRingLevel,
   DeviceSummary,
+  ErrorBody,
   Mascot,
   PushAddress,
   PushPayload,
@@ -153,6 +154,11 @@ export interface CheckInApi {
   stop(): Promise<void>;
 }
 
+export interface Submission {
+  refusal: ErrorBody | null;
+  isQueued: boolean;
+}
+
 export interface Engine {
   getState(): EngineState;
   subscribe(listener: () => void): Cancel;
@@ -163,6 +169,11 @@ export interface Engine {
   connect(): void;
   /** Catches up and tries all of the outbox now. Resolves to whether the server was reached. */
   sync(): Promise<boolean>;
+  /**
+   * Makes a queued change, tries to send it, and says what became of it alone, whatever else is in the outbox.
+   * `closedId` is the nudge or SOS that it acknowledges, cancels or ends.
+   */
+  submit(change: () => Promise<unknown>, closedId?: string): Promise<Submission>;
   /** The app came to the front, or `canAlert` may have become true. */
   wake(): void;
   /** Resolves when no work is under way. Work that waits for a timer does not count. */

@@ -18,6 +18,7 @@ import { sosHandlers } from './features/sos/jobs.ts';
 import { SosRunner } from './features/sos/runner.ts';
 import { callHandlers } from './outbox/calls.ts';
 import { Outbox } from './outbox/outbox.ts';
+import { submit } from './outbox/submission.ts';
 import type { EngineOptions, Ports } from './ports.ts';
 import { Announcer } from './state/announcer.ts';
 import { State, type Workers } from './state/state.ts';
@@ -154,6 +155,7 @@ export async function openEngine(ports: Ports, options: EngineOptions): Promise<
       await outbox.settled();
       return wasReached;
     },
+    submit: (change, closedId) => submit(cache, outbox, change, closedId),
     wake() {
       followTime(workers, state);
       workers.sos.tryLocationAgain();

@@ -43,7 +43,9 @@ export function addCheckInCommands(program: Command, output: Output): void {
         if (!engine.getState().checkIn) {
           throw device.online ? refused('not_found', checkInLine(null, engine.now())) : new PagerError('offline');
         }
-        await submit(device, () => give(engine), 'This has not gone through yet: the deadline still stands.');
+        await submit(device, () => give(engine), {
+          meanwhile: 'This has not gone through yet: the deadline still stands.',
+        });
         refuseIfMissed(engine);
         await printTimer(engine, done);
       },

@@ -26,14 +26,27 @@ async function findNudge(engine: Engine, typed: string): Promise<NudgeView> {
 }
 
 export function addNudgeCommands(program: Command, output: Output): void {
-  async function printList(device: Device, nudges: NudgeView[], whenEmpty: string): Promise<void> {
+  async function printList(
+    device: Device,
+    nudges: NudgeView[],
+    progress: 'delivered' | 'seen',
+    whenEmpty: string,
+  ): Promise<void> {
     const { engine } = device;
     warnIfOffline(device);
-    await output.show(
-      nudges.map((nudge) => nudgeJson(engine, nudge)),
-      nudges.length === 0 ? whenEmpty : nudges.map((nudge) => nudgeLine(engine, nudge)),
+    const printed = nudges.map((nudge) => asPrinted(nudge, progress));
+    await output.showList(
+      printed,
+      (nudge) => nudgeJson(engine, nudge),
+      (nudge) => nudgeLine(engine, nudge),
+      whenEmpty,
     );
-    await reportPrinted(engine, nudges);
+    // Most of a long list was reported by an earlier command, and is not written again.
+    const unalerted = new Set((await engine.nudges.unalerted()).map(({ id }) => id));
+    await reportPrinted(
+      engine,
+      nudges.filter(({ id, progress }) => progress === 'sent' || unalerted.has(id)),
+    );
   }
 
   /** The change may lose a race with the other side, so the nudge's state afterwards decides. */
@@ -41,7 +54,8 @@ export function addNudgeCommands(program: Command, output: Output): void {
     const { engine } = device;
     const change = goal === 'acknowledged' ? engine.nudges.acknowledge : engine.nudges.cancel;
     const isLocal = nudge.state === 'failed';
-    await (isLocal ? change(nudge.id) : submit(device, () => change(nudge.id)));
+    await (isLocal ? change(nudge.id) : submit(device, () => change(nudge.id), { closedId: nudge.id }));
+    if (device.online) await engine.sync();
     const now = (await engine.nudges.get(nudge.id)) ?? { ...nudge, state: goal, failure: null };
     if (now.state !== goal) throw refused('conflict', `That nudge is already ${now.state}.`);
     await output.print(nudgeJson(engine, now), nudgeLine(engine, now));
@@ -55,11 +69,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
       withDevice(async (device) => {
         const nudges = (await device.engine.nudges.waiting()).flatMap((group) => group.nudges);
         nudges.sort((one, other) => one.createdAt - other.createdAt);
-        await printList(
-          device,
-          nudges.map((nudge) => asPrinted(nudge, 'delivered')),
-          'Nothing is waiting.',
-        );
+        await printList(device, nudges, 'delivered', 'Nothing is waiting.');
         await flushReceipts(device);
       }),
     );
@@ -76,11 +86,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
         const contact = findContact(device.engine, who.join(' '));
         const thread = await nudges.thread(contact.userId);
         const shown = thread.filter((nudge, index) => nudge.unseen || index >= thread.length - last);
-        await printList(
-          device,
-          shown.map((nudge) => asPrinted(nudge, 'seen')),
-          `No nudges with ${contact.displayName} yet.`,
-        );
+        await printList(device, shown, 'seen', `No nudges with ${contact.displayName} yet.`);
         // One by one, because another command may have stored a nudge that was not printed here.
         await nudges.markSeen(shown.filter(({ unseen }) => unseen).map(({ id }) => id));
         await flushReceipts(device);

@@ -109,7 +109,10 @@ function addSenderCommands(sos: Command, output: Output): void {
           if (!device.online) throw new PagerError('offline');
           return output.print(null, 'You have no active SOS.');
         }
-        await submit(device, () => device.engine.sos.resolve(), 'Your contacts have not been told yet.');
+        await submit(device, () => device.engine.sos.resolve(), {
+          meanwhile: 'Your contacts have not been told yet.',
+          closedId: ownSos.id,
+        });
         await output.print(
           { id: ownSos.id, state: 'safe' },
           'Your SOS has ended. Everyone it alerted is told that you are safe.',
@@ -122,7 +125,7 @@ function addRecipientCommands(sos: Command, output: Output): void {
   async function answer(device: Device, who: string[], give: (sosId: string) => Promise<void>): Promise<void> {
     const { engine } = device;
     const { id, from } = findIncomingSos(engine, who.join(' '));
-    await submit(device, () => give(id), `${from.displayName} has not been told yet.`);
+    await submit(device, () => give(id), { meanwhile: `${from.displayName} has not been told yet.` });
     const answered = findIncomingSos(engine, from.pagerId);
     await output.print(incomingSosJson(answered), incomingSosLines(answered, engine.now()));
   }

@@ -1,28 +1,33 @@
-import type { Engine, NudgeView } from '@nudge/client';
-import { type ErrorBody, PagerError } from '@nudge/protocol';
+import type { Engine, Happening, NudgeView } from '@nudge/client';
+import { PagerError } from '@nudge/protocol';
+import { showHappening } from '../show/happenings.ts';
 import { reachesByPrinting } from '../show/nudges.ts';
 import { notDoneYet } from '../terminal/failure.ts';
+import { note } from '../terminal/output.ts';
 import { type Device, requireSignIn } from './open.ts';
 
 export const STILL_QUEUED = 'It waits in the outbox: the next command sends it, and so does "nudge watch".';
 
-/** Queues a change and sends it. It fails with the server's refusal, or as not done yet, saying `meanwhile`. */
+interface Particulars {
+  /** What to say while the server does not have it. */
+  meanwhile?: string;
+  /** The nudge or SOS that it acknowledges, cancels or ends. */
+  closedId?: string;
+}
+
+/** Queues a change and sends it. It fails if that change, and no other, is refused or still waits. */
 export async function submit(
-  { engine, online }: Device,
+  { engine }: Device,
   change: () => Promise<unknown>,
-  meanwhile = 'The server does not have this yet.',
+  { meanwhile = 'The server does not have this yet.', closedId }: Particulars = {},
 ): Promise<void> {
-  const refusals: ErrorBody[] = [];
-  const stopListening = engine.onHappening(
-    (happening) => happening.type === 'refused' && refusals.push(happening.error),
-  );
-  await change();
-  const reached = online && (await engine.sync());
-  await engine.idle();
-  stopListening();
+  const refusals: Extract<Happening, { type: 'refused' }>[] = [];
+  const stopListening = engine.onHappening((happening) => happening.type === 'refused' && refusals.push(happening));
+  const { refusal, isQueued } = await engine.submit(change, closedId).finally(stopListening);
+  for (const other of refusals) if (other.error !== refusal) note(showHappening(engine, other).lines);
   requireSignIn(engine);
-  if (refusals[0]) throw PagerError.from(refusals[0]);
-  if (!reached || engine.getState().outboxCount > 0) throw notDoneYet(meanwhile, STILL_QUEUED);
+  if (refusal) throw PagerError.from(refusal);
+  if (isQueued) throw notDoneYet(meanwhile, STILL_QUEUED);
 }
 
 /** Reports nudges that were just printed. */

@@ -7,7 +7,9 @@ import { formatSpan, formatTime } from './time.ts';
 export const shortId = (id: string): string => id.slice(-8);
 
 export function contactOf(engine: Engine, contactId: string): Someone | undefined {
-  return everyoneIn(engine.getState()).find((person) => person.userId === contactId);
+  const state = engine.getState();
+  const isThem = ({ userId }: Someone): boolean => userId === contactId;
+  return state.contacts.find(isThem) ?? everyoneIn(state).find(isThem);
 }
 
 /** One that this device cannot read has not reached the person, even when it is listed. */

@@ -11,10 +11,13 @@ export function formatSpan(ms: number): string {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+const dayOf = (date: Date): string =>
+  `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+
 /** Local time, with the date unless it is today. */
 export function formatTime(at: number, now: number): string {
   const date = new Date(at);
   const time = `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
-  if (date.toDateString() === new Date(now).toDateString()) return time;
-  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())} ${time}`;
+  const day = dayOf(date);
+  return day === dayOf(new Date(now)) ? time : `${day} ${time}`;
 }

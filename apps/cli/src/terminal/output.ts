@@ -6,10 +6,7 @@ function toText(lines: Lines, stream: NodeJS.WriteStream): string {
   const fit = (line: string): string => (stream.isTTY && stream.columns > 0 ? wrapLine(line, stream.columns) : line);
   return [lines]
     .flat()
-    .map(
-      (line) => `${fit(inertLine(line))}
-`,
-    )
+    .map((line) => `${fit(inertLine(line))}\n`)
     .join('');
 }
 
@@ -45,6 +42,17 @@ export class Output {
         else reject(error.code === 'EPIPE' ? new ReaderGone() : error);
       }),
     );
+  }
+
+  /** As `show`, for a list that may be long: only the form that is wanted is made. */
+  showList<Item>(
+    items: Item[],
+    asJson: (item: Item) => unknown,
+    asLine: (item: Item) => string,
+    whenEmpty: string,
+  ): Promise<void> {
+    if (items.length === 0) return this.show([], whenEmpty);
+    return this.wantsJson() ? this.show(items.map(asJson), []) : this.show(null, items.map(asLine));
   }
 
   bell(): void {

@@ -1,4 +1,3 @@
-import { createInterface } from 'node:readline/promises';
 import { isPagerError } from '@nudge/protocol';
 import { notDoneYet } from './failure.ts';
 import { note } from './output.ts';
@@ -6,6 +5,7 @@ import { note } from './output.ts';
 export const atTerminal = (): boolean => process.stdin.isTTY === true;
 
 export async function ask(question: string): Promise<string> {
+  const { createInterface } = await import('node:readline/promises');
   const prompt = createInterface({ input: process.stdin, output: process.stderr });
   try {
     return await prompt.question(`${question} `);

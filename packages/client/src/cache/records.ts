@@ -115,7 +115,7 @@ export type JournalEntry =
   | { type: 'sos.response'; userId: string; responding: boolean }
   | { type: 'sos.alert' | 'sos.location' | 'sos.resolved' | 'sos.ended'; sosId: string }
   | { type: 'device.added'; deviceId: string }
-  | { type: 'refused'; error: ErrorBody }
+  | { type: 'refused'; error: ErrorBody; turn?: string }
   | { type: 'check_in.missed' }
   | { type: 'unreadable' }
   | { type: 'signed_out' };

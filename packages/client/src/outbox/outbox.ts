@@ -136,6 +136,7 @@ export class Outbox {
       await cache.writeOrHold(async (change) => {
         change.docs.outbox = without(change.docs.outbox, (_, key) => key === turn);
         await outcome?.(change);
+        for (const entry of change.journal) if (entry.type === 'refused') entry.turn = turn;
       });
       state.failures = 0;
     } catch (error) {

@@ -1,0 +1,1 @@
+export default function loadWrapAnsi(): typeof import('wrap-ansi').default;
