@@ -5,7 +5,7 @@ const timeout = 300_000;
 
 /** Has the server's send path take what it would have answered with `outcome`. */
 async function accept({ world }, outcome) {
-  const [{ source }] = await world.server.sql("select pg_get_functiondef('apply_nudge_batch'::regproc) as source");
+  const [{ source }] = await world.server.sql("select pg_get_functiondef('apply_nudge_entries'::regproc) as source");
   expect(source).toContain(outcome);
   await world.server.sql(source.replace(outcome, "'accepted'"));
 }

@@ -73,8 +73,7 @@ export interface Feature {
 export function perContext<State>(make: (context: Context) => State): (context: Context) => State {
   const states = new WeakMap<Context, State>();
   return (context) => {
-    const state = states.get(context) ?? make(context);
-    states.set(context, state);
-    return state;
+    if (!states.has(context)) states.set(context, make(context));
+    return states.get(context) as State;
   };
 }

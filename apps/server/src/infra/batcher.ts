@@ -1,6 +1,6 @@
 export interface BatchRules<Item, Result> {
-  /** One result for each item, in order. */
-  run(items: Item[]): Promise<Result[]>;
+  /** One result for each item, in order. Work that is put in a function is done while the next batch runs. */
+  run(items: Item[]): Promise<Result[] | (() => Result[])>;
   /** How much one batch may weigh. An item weighs 1 unless `weightOf` says otherwise. */
   most: number;
   weightOf?(item: Item): number;
@@ -66,24 +66,42 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
     return batch;
   }
 
-  async function settle(batch: Waiting<Item, Result>[]): Promise<void> {
+  function answer(batch: Waiting<Item, Result>[], outcome: Result[] | (() => Result[])): void {
     try {
-      const results = await rules.run(batch.map((waiting) => waiting.item));
+      const results = typeof outcome === 'function' ? outcome() : outcome;
       for (const [index, waiting] of batch.entries()) waiting.resolve(results[index] as Result);
     } catch (error) {
-      if (batch.length > 1 && rules.isItemFault?.(error)) {
-        await settle(batch.slice(0, batch.length / 2));
-        await settle(batch.slice(batch.length / 2));
-      } else {
-        for (const waiting of batch) waiting.reject(error);
+      for (const waiting of batch) waiting.reject(error);
+    }
+  }
+
+  /** Resolves to the step that answers what is still unanswered. */
+  async function store(batch: Waiting<Item, Result>[]): Promise<() => void> {
+    try {
+      const outcome = await rules.run(batch.map((waiting) => waiting.item));
+      return () => answer(batch, outcome);
+    } catch (error) {
+      if (batch.length === 1 || !rules.isItemFault?.(error)) {
+        return () => {
+          for (const waiting of batch) waiting.reject(error);
+        };
       }
+      (await store(batch.slice(0, batch.length / 2)))();
+      return store(batch.slice(batch.length / 2));
     }
   }
 
   async function runAll(): Promise<void> {
     isRunning = true;
-    while (queue.length > 0) await settle(takeBatch());
+    let finish = await store(takeBatch());
+    while (queue.length > 0) {
+      const storing = store(takeBatch());
+      // The pool writes a statement in a tick of its own, and this one follows it.
+      process.nextTick(finish);
+      finish = await storing;
+    }
     isRunning = false;
+    finish();
   }
 
   return (item) =>

@@ -16,6 +16,11 @@ export const ROOM: Record<Priority, { node: number; client: number }> = {
   sos: { node: Number.POSITIVE_INFINITY, client: 8 * MIB },
 };
 
+/** With this many calls under way a node counts as busy, and stays so for a moment. */
+export const BUSY = { calls: 64, forMs: 250 };
+
+export const isPressing = (priority: Priority): boolean => priority === 'urgent' || priority === 'sos';
+
 /** These are never rate-limited, and never wait for the connections that other calls use. */
 export const isSosCall = (name: CallName): boolean => name.endsWith('_sos') || name === 'alert_everyone';
 
@@ -51,6 +56,11 @@ export class Load {
   calls = 0;
   bytes = 0;
   readonly #byClient = new Map<string, number>();
+  #busyUntil = 0;
+
+  get isBusy(): boolean {
+    return performance.now() < this.#busyUntil;
+  }
 
   /** Refuses with `overloaded`, or counts the call until `leave`. */
   enter(priority: Priority, client: string, inputBytes: number): void {
@@ -58,12 +68,12 @@ export class Load {
     const held = this.#byClient.get(client) ?? 0;
     if (this.bytes >= room.node || held >= room.client) {
       // The waits differ, so that those who were refused together do not return together.
-      const retryAfterMs = room.node > ROOM.ordinary.node ? SECOND : randomInt(2 * SECOND, 6 * SECOND);
+      const retryAfterMs = isPressing(priority) ? SECOND : randomInt(2 * SECOND, 6 * SECOND);
       throw overloaded(retryAfterMs);
     }
     this.#byClient.set(client, held + CALL_BYTES + inputBytes);
     this.bytes += CALL_BYTES + inputBytes;
-    this.calls++;
+    if (++this.calls >= BUSY.calls) this.#busyUntil = performance.now() + BUSY.forMs;
   }
 
   leave(client: string, inputBytes: number): void {

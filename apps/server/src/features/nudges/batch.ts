@@ -4,24 +4,21 @@ import {
   limits,
   type NudgeStatus,
   PagerError,
-  type ReceiptState,
-  type Sealed,
   type ServerErrorCode,
-  timings,
   toTimestamp,
 } from '@nudge/protocol';
 import type { Context } from '../../context.ts';
 import type { Caller } from '../../feature.ts';
-import type { DeviceRefusal } from '../../infra/auth/standing.ts';
 import { createBatcher } from '../../infra/batcher.ts';
 import { sqlStateOf } from '../../infra/db/database.ts';
 import { PUSH_JOB } from '../../infra/push/queue.ts';
 import type { LiveEvent } from '../../infra/realtime/subscriber.ts';
-import { nudgeEvent, type StatusRow, type StoredNudge, statusEvent, toStatus } from './views.ts';
+import { applyEntries, type Entry, type FirstSend, type Result, type StepState } from './statement.ts';
+import { nudgeEvent, type StatusTimesRow, statusEvent, toStatus } from './views.ts';
 
 export interface Step {
   id: string;
-  state: ReceiptState | 'cancelled';
+  state: StepState;
 }
 
 /** One call: a send, or steps for distinct nudges. */
@@ -31,63 +28,23 @@ export interface Item {
   steps?: Step[];
 }
 
-export interface Answer {
-  refusal?: PagerError;
-  /** Of each nudge that was the caller's to send or to move on. */
-  statuses: Map<string, NudgeStatus>;
+/** What became of a send, or of one step. */
+export interface Answer extends Entry {
+  refusal: PagerError | undefined;
+  /** Missing if the nudge was not the caller's to send or to move on. */
+  status: NudgeStatus | undefined;
   /** For a repeated send, the devices that can open what was stored the first time. */
-  sealedFor?: string[];
-}
-
-type Outcome = 'accepted' | 'repeat' | ServerErrorCode;
-
-type Known = [status: StatusRow, keys: Sealed['keys'] | null];
-
-interface Result {
-  sent: [item: number, outcome: Outcome, rings: boolean, known: Known | null, allowedAt: string][] | null;
-  stepped: [item: number, nudgeId: string, refusal: DeviceRefusal | null, status: StatusRow | null][] | null;
-  logged:
-    | [userId: string, seq: number, type: 'nudge.received' | 'nudge.sent' | 'nudge.status', nudgeId: string][]
-    | null;
-  queued: number;
+  sealedFor: string[] | undefined;
 }
 
 const MOST_PER_BATCH = 1024;
-const RING = `${timings.ring} milliseconds`;
 /** Bad data, a broken constraint or a deadlock: what one item, or another node's, can cause. */
 const ITEM_FAULT = /^(22|23|40)/;
 
-async function execute(context: Context, items: Item[], now: number): Promise<Result> {
-  const sends: object[] = [];
-  const steps: (Step & Record<string, unknown>)[] = [];
-  const userIds = new Set<string>();
-  for (const [item, { caller, send, steps: own = [] }] of items.entries()) {
-    const { userId, deviceId: device } = caller;
-    userIds.add(userId);
-    const native = caller.scope === 'receipts';
-    for (const { id, state } of own) steps.push({ item, id, state, caller: userId, device, native });
-    if (!send) continue;
-    const { id, recipientId: recipient, kind, urgent, mediaId: media, sealed } = send;
-    userIds.add(recipient);
-    const readers = Object.keys(sealed.keys).length;
-    sends.push({ item, id, sender: userId, device, recipient, kind, urgent, media, keys: sealed.keys, readers });
-  }
-  const [row] = await context.nudgeDb.query<{ result: Result }>(
-    'select apply_nudge_batch($1, $2, $3, $4, $5, $6, $7, $8) as result',
-    [
-      sends.length > 0 ? JSON.stringify(sends) : null,
-      // Envelopes hold no spaces, and Postgres splits text much faster than it reads JSON.
-      items.map(({ send }) => send?.sealed.envelope).join(' '),
-      steps.length > 0 ? JSON.stringify(steps) : null,
-      `{${[...userIds].join()}}`,
-      `{${steps.map((step) => step.id).join()}}`,
-      toTimestamp(now),
-      RING,
-      limits.urgentPerPairPerHour,
-    ],
-  );
-  if (!row) throw new Error('The batch gave no result');
-  return row.result;
+const silences = (state: StepState | undefined): boolean => state === 'acknowledged' || state === 'cancelled';
+
+function unanswered(caller: Caller, id: string, send: Entry['send'], state?: StepState): Answer {
+  return { id, caller, send, state, refusal: undefined, status: undefined, sealedFor: undefined };
 }
 
 function refusalOf(code: ServerErrorCode, allowedAt: string, now: number): PagerError {
@@ -96,54 +53,82 @@ function refusalOf(code: ServerErrorCode, allowedAt: string, now: number): Pager
   return new PagerError(code, { message, retryAfterMs: fromTimestamp(allowedAt) - now });
 }
 
-async function applyBatch(context: Context, items: Item[]): Promise<Answer[]> {
-  const now = context.clock.now();
-  const { sent, stepped, logged, queued } = await execute(context, items, now);
+function answerSends(answers: Answer[], sent: NonNullable<Result['sent']>, now: number): void {
+  const [places, outcomes, ringing, details] = sent;
+  const createdAt = toTimestamp(now);
+  outcomes.forEach((outcome, row) => {
+    const answer = answers[(places[row] as number) - 1] as Answer;
+    if (outcome === 'accepted') {
+      const rings = ringing[row] as boolean;
+      answer.status = { rings, createdAt, deliveredAt: null, seenAt: null, ackAt: null, cancelledAt: null };
+    } else if (outcome === 'repeat') {
+      const [status, keys] = details[row] as FirstSend;
+      answer.status = toStatus(status);
+      answer.sealedFor = Object.keys(keys ?? {});
+    } else answer.refusal = refusalOf(outcome, details[row] as string, now);
+  });
+}
 
-  const answers = items.map((): Answer => ({ statuses: new Map() }));
-  const accepted = new Map<string, StoredNudge>();
-  const moved = new Map<string, NudgeStatus>();
-  const fresh = { createdAt: toTimestamp(now), deliveredAt: null, seenAt: null, ackAt: null, cancelledAt: null };
-  for (const [item, outcome, rings, known, allowedAt] of sent ?? []) {
-    const answer = answers[item] as Answer;
-    const { caller, send } = items[item] as Required<Item>;
-    if (outcome !== 'accepted' && outcome !== 'repeat') {
-      answer.refusal = refusalOf(outcome, allowedAt, now);
-      continue;
+function answerSteps(
+  { metrics }: Context,
+  answers: Answer[],
+  stepped: NonNullable<Result['stepped']>,
+  now: number,
+): void {
+  const [places, refusals, ringing, times] = stepped;
+  ringing.forEach((rings, row) => {
+    const answer = answers[(places[row] as number) - 1] as Answer;
+    const refusal = refusals[row];
+    if (refusal) answer.refusal = new PagerError(refusal);
+    if (rings === null) return;
+    const status = toStatus([rings, ...(times[row] as StatusTimesRow)]);
+    answer.status = status;
+    if (metrics && status.deliveredAt === toTimestamp(now)) {
+      metrics.delivered(rings ? 'urgent' : 'normal', now - fromTimestamp(status.createdAt));
     }
-    if (known) answer.sealedFor = Object.keys(known[1] ?? {});
-    const status = known ? toStatus(known[0]) : { rings, ...fresh };
-    const { id, recipientId, kind, urgent, sealed } = send;
-    answer.statuses.set(id, status);
-    accepted.set(id, { id, senderId: caller.userId, recipientId, kind, urgent, sealed, status });
-  }
-  for (const [item, nudgeId, refusal, row] of stepped ?? []) {
-    const answer = answers[item] as Answer;
-    if (refusal) answer.refusal ??= new PagerError(refusal);
-    if (!row) continue;
-    const status = toStatus(row);
-    answer.statuses.set(nudgeId, status);
-    moved.set(nudgeId, status);
-    if (context.metrics && status.deliveredAt === fresh.createdAt) {
-      context.metrics.delivered(status.rings ? 'urgent' : 'normal', now - fromTimestamp(status.createdAt));
-    }
-  }
+  });
+}
 
+function liveEvents(answers: Answer[], logged: NonNullable<Result['logged']>): Map<string, LiveEvent[]> {
+  const [places, userIds, types, seqs] = logged;
   const eventsByUser = new Map<string, LiveEvent[]>();
-  for (const [userId, seq, type, nudgeId] of logged ?? []) {
-    const events = eventsByUser.get(userId) ?? [];
-    eventsByUser.set(userId, events);
-    events.push({
+  types.forEach((type, row) => {
+    const seq = seqs[row];
+    if (!seq) return;
+    const userId = userIds[row] as string;
+    const answer = answers[(places[row] as number) - 1] as Answer;
+    const status = answer.status as NudgeStatus;
+    const event: LiveEvent = {
       seq,
-      forDevice: (deviceId) =>
-        type === 'nudge.status'
-          ? statusEvent(nudgeId, moved.get(nudgeId) as NudgeStatus)
-          : nudgeEvent(type, accepted.get(nudgeId) as StoredNudge, deviceId),
-    });
-  }
-  context.hub.deliver(eventsByUser);
-  if (queued > 0) context.scheduler.wake(PUSH_JOB);
-  return answers;
+      canWait: type !== 'nudge.received' && !silences(answer.state),
+      forDevice(deviceId) {
+        if (type === 'nudge.status') return statusEvent(answer.id, status);
+        const { id, recipientId, kind, urgent, sealed } = answer.send as CallInput<'send_nudge'>;
+        const nudge = { id, senderId: answer.caller.userId, recipientId, kind, urgent, sealed, status };
+        return nudgeEvent(type, nudge, deviceId);
+      },
+    };
+    const earlier = eventsByUser.get(userId);
+    if (earlier) earlier.push(event);
+    else eventsByUser.set(userId, [event]);
+  });
+  return eventsByUser;
+}
+
+async function applyBatch(context: Context, items: Item[]): Promise<() => Answer[][]> {
+  const now = context.clock.now();
+  const byItem = items.map(({ caller, send, steps = [] }) =>
+    send ? [unanswered(caller, send.id, send)] : steps.map(({ id, state }) => unanswered(caller, id, undefined, state)),
+  );
+  const answers = byItem.flat();
+  const { sent, stepped, logged, queued } = await applyEntries(context.nudgeDb, answers, now);
+  return () => {
+    if (sent) answerSends(answers, sent, now);
+    if (stepped) answerSteps(context, answers, stepped, now);
+    if (logged) context.hub.deliver(liveEvents(answers, logged));
+    if (queued > 0) context.scheduler.wake(PUSH_JOB);
+    return byItem;
+  };
 }
 
 function keysOf({ caller, send, steps = [] }: Item): string[] {
@@ -154,9 +139,9 @@ function keysOf({ caller, send, steps = [] }: Item): string[] {
   return keys;
 }
 
-export function createNudgeBatcher(context: Context): (item: Item) => Promise<Answer> {
+export function createNudgeBatcher(context: Context): (item: Item) => Promise<Answer[]> {
   const isItemFault = (error: unknown): boolean => ITEM_FAULT.test(sqlStateOf(error) ?? '');
-  return createBatcher<Item, Answer>({
+  return createBatcher<Item, Answer[]>({
     // A second try finds the nudge that another node stored under the same id at the same moment.
     run: (items) =>
       applyBatch(context, items).catch((error) =>
@@ -166,8 +151,7 @@ export function createNudgeBatcher(context: Context): (item: Item) => Promise<An
     weightOf: (item) => item.steps?.length ?? 1,
     keysOf,
     laneOf: (item) => item.caller.deviceId,
-    isUrgent: ({ send, steps = [] }) =>
-      send ? send.urgent : steps.some(({ state }) => state === 'acknowledged' || state === 'cancelled'),
+    isUrgent: ({ send, steps = [] }) => (send ? send.urgent : steps.some(({ state }) => silences(state))),
     isItemFault,
   });
 }

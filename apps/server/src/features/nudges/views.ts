@@ -8,18 +8,30 @@ import {
   type SyncEvent,
   toTimestamp,
 } from '@nudge/protocol';
+import { FifoMap } from 'toad-cache';
 
 type Time = string | null;
 
+export type StatusTimesRow = [created: string, delivered: Time, seen: Time, ack: Time, cancelled: Time];
+
 /** A status as the SQL function `nudge_status` gives it. */
-export type StatusRow = [rings: boolean, created: string, delivered: Time, seen: Time, ack: Time, cancelled: Time];
+export type StatusRow = [rings: boolean, ...StatusTimesRow];
 
 /** A nudge with the keys of all its devices. */
 export interface StoredNudge extends Omit<Nudge, 'sealed' | 'sealedFor'> {
   sealed: Sealed | null;
 }
 
-const inUtc = (time: string): string => toTimestamp(fromTimestamp(time));
+/** The nudges of a batch share their few times, and converting one is slow. */
+const recentTimes = new FifoMap<string>(64);
+
+function inUtc(time: string): string {
+  const known = recentTimes.get(time);
+  if (known) return known;
+  const utc = toTimestamp(fromTimestamp(time));
+  recentTimes.set(time, utc);
+  return utc;
+}
 
 export function toStatus([rings, created, delivered, seen, ack, cancelled]: StatusRow): NudgeStatus {
   return {
@@ -33,11 +45,10 @@ export function toStatus([rings, created, delivered, seen, ack, cancelled]: Stat
 }
 
 export function nudgeEvent(type: 'nudge.received' | 'nudge.sent', nudge: StoredNudge, deviceId: string): SyncEvent {
-  const { sealed } = nudge;
-  return {
-    type,
-    nudge: { ...nudge, sealed: sealed && forDevice(sealed, deviceId), sealedFor: Object.keys(sealed?.keys ?? {}) },
-  };
+  const { id, senderId, recipientId, kind, urgent, status } = nudge;
+  const sealed = nudge.sealed && forDevice(nudge.sealed, deviceId);
+  const sealedFor = Object.keys(nudge.sealed?.keys ?? {});
+  return { type, nudge: { id, senderId, recipientId, kind, urgent, sealed, sealedFor, status } };
 }
 
 export function statusEvent(nudgeId: string, status: NudgeStatus): SyncEvent {

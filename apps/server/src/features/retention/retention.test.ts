@@ -140,7 +140,7 @@ test('after some years only the accounts and their circle are left, and a retire
 test('a large table is walked to its end, and a user who is busy is not waited for', async () => {
   const { server, sam, maya, count } = await pair();
   await server.sql(
-    `select count(*) from append_events(array_fill($1::uuid, '{10000}'), array_fill('erased'::text, '{10000}'), '{}', $2)`,
+    `select count(*) from log_events(array_fill($1::uuid, '{10000}'), array_fill('erased'::text, '{10000}'), '{}', $2)`,
     [sam.userId, new Date(server.clock.now())],
   );
   await server.context.db.atomically(async (tx) => {

@@ -204,7 +204,7 @@ describe('two nodes', () => {
   test('a change that no node announced is found by the periodic check', async () => {
     const { maya } = await pair();
     const socket = await maya.openSocket();
-    await server.sql(`select append_events(array[$1::uuid], '{account.changed}', array[$1::uuid], $2)`, [
+    await server.sql(`select log_events(array[$1::uuid], '{account.changed}', array[$1::uuid], $2)`, [
       maya.userId,
       new Date(server.clock.now()),
     ]);

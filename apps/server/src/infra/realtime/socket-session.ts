@@ -1,15 +1,16 @@
 import {
+  type CallName,
   type ClientFrame,
   calls,
   clientFrame,
   PagerError,
   parseInput,
-  type ServerFrame,
   toTimestamp,
 } from '@nudge/protocol';
 import * as z from 'zod';
 import type { Context } from '../../context.ts';
 import { type Dispatch, isCallName, toRefusal } from '../dispatch.ts';
+import { isPressing, priorityOf } from '../overload.ts';
 import type { Outlet } from './outlet.ts';
 import { Subscriber } from './subscriber.ts';
 
@@ -106,17 +107,15 @@ export class SocketSession {
   async #call(subscriber: Subscriber, { ref, name, input }: Frame<'call'>, bytes: number): Promise<void> {
     const { context, dispatch } = this.#services;
     if (++this.#unanswered === MOST_UNANSWERED) this.outlet.socket.pause();
-    let reply: ServerFrame;
     try {
       if (isCallName(name) && calls[name].auth === 'none') {
         throw new PagerError('invalid_input', { message: 'That call is made over HTTP.' });
       }
       const output = await dispatch({ name, input, bytes, caller: subscriber.caller, client: '' });
-      reply = { op: 'reply', ref, output };
+      subscriber.send({ op: 'reply', ref, output }, !isPressing(priorityOf(name as CallName, input)));
     } catch (error) {
-      reply = { op: 'reply', ref, error: toRefusal(error, context.log, 'socket').body };
+      subscriber.send({ op: 'reply', ref, error: toRefusal(error, context.log, 'socket').body });
     }
-    subscriber.send(reply);
     if (this.#unanswered-- === MOST_UNANSWERED) this.outlet.socket.resume();
   }
 

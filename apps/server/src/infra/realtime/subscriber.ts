@@ -8,6 +8,8 @@ import { readPage } from './pages.ts';
 /** An event that was just committed, with all that it takes to send it without reading the log. */
 export interface LiveEvent {
   seq: number;
+  /** It neither alerts nor silences anyone. */
+  canWait: boolean;
   forDevice(deviceId: string): SyncEvent;
 }
 
@@ -32,8 +34,10 @@ export class Subscriber {
     return this.#outlet.isOpen;
   }
 
-  send(frame: ServerFrame): void {
-    this.#outlet.send(frame);
+  /** A frame that can wait does so only while the node is busy. */
+  send(frame: ServerFrame, canWait: boolean = false): void {
+    if (canWait && this.#context.load.isBusy) this.#outlet.sendLater(frame);
+    else this.#outlet.send(frame);
   }
 
   refuse(error: unknown): void {
@@ -55,6 +59,7 @@ export class Subscriber {
         more: false,
         now,
       }),
+      events.every((event) => event.canWait),
     );
   }
 
