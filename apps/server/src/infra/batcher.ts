@@ -16,6 +16,7 @@ export interface BatchRules<Item, Result> {
 
 interface Waiting<Item, Result> {
   item: Item;
+  weight: number;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -38,7 +39,7 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
   }
 
   function takeBatch(): Waiting<Item, Result>[] {
-    if (rules.isUrgent && queue.reduce((sum, { item }) => sum + (rules.weightOf?.(item) ?? 1), 0) > rules.most) {
+    if (rules.isUrgent && queue.reduce((sum, { weight }) => sum + weight, 0) > rules.most) {
       putUrgentFirst();
     }
     const batch: Waiting<Item, Result>[] = [];
@@ -58,7 +59,7 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
         left.push(waiting);
       } else {
         for (const key of keys) takenKeys.add(key);
-        weight += rules.weightOf?.(waiting.item) ?? 1;
+        weight += waiting.weight;
         batch.push(waiting);
       }
     }
@@ -106,7 +107,7 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
 
   return (item) =>
     new Promise((resolve, reject) => {
-      queue.push({ item, resolve, reject });
+      queue.push({ item, weight: rules.weightOf?.(item) ?? 1, resolve, reject });
       if (!isRunning) void runAll();
     });
 }

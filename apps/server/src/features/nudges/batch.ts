@@ -37,7 +37,12 @@ export interface Answer extends Entry {
   sealedFor: string[] | undefined;
 }
 
-const MOST_PER_BATCH = 1024;
+/**
+ * What fits in the buffer of a Unix socket. The rest of a larger statement would be written only after the batch
+ * before it had been answered, and Postgres would stand idle just when the node is behind.
+ */
+const MOST_BYTES_PER_BATCH = 160_000;
+const [ENTRY_BYTES, KEY_BYTES] = [130, 145];
 /** Bad data, a broken constraint or a deadlock: what one item, or another node's, can cause. */
 const ITEM_FAULT = /^(22|23|40)/;
 
@@ -139,6 +144,11 @@ function keysOf({ caller, send, steps = [] }: Item): string[] {
   return keys;
 }
 
+function bytesOf({ send, steps = [] }: Item): number {
+  if (!send) return steps.length * ENTRY_BYTES;
+  return ENTRY_BYTES + send.sealed.envelope.length + Object.keys(send.sealed.keys).length * KEY_BYTES;
+}
+
 export function createNudgeBatcher(context: Context): (item: Item) => Promise<Answer[]> {
   const isItemFault = (error: unknown): boolean => ITEM_FAULT.test(sqlStateOf(error) ?? '');
   return createBatcher<Item, Answer[]>({
@@ -147,8 +157,8 @@ export function createNudgeBatcher(context: Context): (item: Item) => Promise<An
       applyBatch(context, items).catch((error) =>
         items.length === 1 && isItemFault(error) ? applyBatch(context, items) : Promise.reject(error),
       ),
-    most: MOST_PER_BATCH,
-    weightOf: (item) => item.steps?.length ?? 1,
+    most: MOST_BYTES_PER_BATCH,
+    weightOf: bytesOf,
     keysOf,
     laneOf: (item) => item.caller.deviceId,
     isUrgent: ({ send, steps = [] }) => (send ? send.urgent : steps.some(({ state }) => silences(state))),
