@@ -3,7 +3,7 @@ import { chmod, cp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
-import { builtinsAsTheyAre } from './package/builtins.ts';
+import { lazyBuiltins } from './package/builtins.ts';
 import { licenceNotices } from './package/notices.ts';
 import { APP, inTurn, ROOT } from './setup/step.ts';
 import { ensureWebBuild } from './setup/web-build.ts';
@@ -28,7 +28,7 @@ await inTurn('package', async () => {
     define: { PACKAGED_WEB_FOLDER: '"web"' },
     // Bundled CommonJS libraries require Node's own modules.
     banner: { js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);` },
-    plugins: [builtinsAsTheyAre],
+    plugins: [lazyBuiltins],
     metafile: true,
     logLevel: 'warning',
   });
