@@ -1,7 +1,8 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import type { Exchange, Network, Socket, SocketHandlers } from '@nudge/client';
+import type { Exchange, Network, SocketHandlers } from '@nudge/client';
 import type { WebSocket } from 'ws';
+import loadWs from './load-ws.cjs';
 
 const UPLOAD_CHUNK_BYTES = 64 * 1024;
 
@@ -41,24 +42,14 @@ function asText({ reply, abort }: Exchange<Buffer>): Exchange<string> {
   return { reply: reply.then(({ status, body }) => ({ status, body: body.toString() })), abort };
 }
 
-/** Most commands open no socket, and its library loads all of Node's TLS and compression. */
-function openSocket(url: string, handlers: SocketHandlers): Socket {
-  let socket: WebSocket | undefined;
-  let isClosed = false;
-  import('./socket.ts')
-    .then(({ connectWebSocket }) => {
-      if (isClosed) handlers.onClose();
-      else socket = connectWebSocket(url, handlers);
-    })
-    .catch(() => handlers.onClose());
-  return {
-    send: (text) => socket?.send(text),
-    close(): void {
-      isClosed = true;
-      // A closing handshake would keep the process alive for 30 s on a dead link.
-      socket?.terminate();
-    },
-  };
+export function connectWebSocket(url: string, handlers: SocketHandlers): WebSocket {
+  const socket = new (loadWs().WebSocket)(url, { perMessageDeflate: false });
+  socket.on('open', () => handlers.onOpen());
+  socket.on('message', (data) => handlers.onText(data.toString()));
+  socket.on('close', () => handlers.onClose());
+  // A close follows every error, and is all that the engine acts on.
+  socket.on('error', () => {});
+  return socket;
 }
 
 export const nodeNetwork: Network = {
@@ -71,7 +62,11 @@ export const nodeNetwork: Network = {
     return asText(exchange(url, { method: 'PUT', headers, body, onProgress }));
   },
   download: (url) => exchange(url, { method: 'GET' }),
-  openSocket,
+  openSocket(url, handlers) {
+    const socket = connectWebSocket(url, handlers);
+    // A closing handshake would keep the process alive for 30 s on a dead link.
+    return { send: (text) => socket.send(text), close: () => socket.terminate() };
+  },
   // Node is told nothing about the machine's connectivity.
   onConnectivity: () => () => {},
 };

@@ -1,5 +1,5 @@
 import type { Socket, SocketHandlers } from '@nudge/client';
-import { connectWebSocket } from '@nudge/client-node/socket';
+import { connectWebSocket } from '@nudge/client-node';
 import type { ClientFrame, ServerFrame } from '@nudge/protocol';
 import type { WebSocket } from 'ws';
 import type { Activity } from '../../world/activity.ts';
