@@ -35,6 +35,8 @@ export class Cache {
   #saved: Documents = EMPTY;
   #dataVersion: unknown = null;
   #journalRead = 0;
+  #isShared = true;
+  #newest: Commit | null = null;
   #turn: Promise<unknown> = Promise.resolve();
   readonly #sql: Sql;
   readonly #now: () => number;
@@ -51,6 +53,8 @@ export class Cache {
     const [row] = await this.#sql('select coalesce(max(n), 0) as n from journal');
     this.#journalRead = Number(row?.n);
     await this.refresh();
+    const [locking] = await this.#sql('pragma locking_mode');
+    this.#isShared = locking?.locking_mode !== 'exclusive';
   }
 
   #inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -72,6 +76,11 @@ export class Cache {
       await this.#adoptOthersCommits();
       return query(new NudgeReader(this.#sql));
     });
+  }
+
+  /** One that the newest commit touched is not read back, so a new nudge leaves before the screen has drawn it. */
+  async nudge(id: string): Promise<StoredNudge | null> {
+    return this.#newest?.nudge(id) ?? (await this.read((nudges) => nudges.byIds([id])))[0] ?? null;
   }
 
   write<T>(edit: (change: Change) => T | Promise<T>): Promise<T> {
@@ -130,13 +139,18 @@ export class Cache {
 
   #publish({ docs, nudges, journal, effects }: Change): void {
     this.docs = docs;
-    this.commits.emit({
+    this.#tell({
       own: true,
       nudgesChanged: nudges.changed.size > 0,
       journal,
       effects,
       nudge: (id) => nudges.get(id),
     });
+  }
+
+  #tell(commit: Commit): void {
+    this.#newest = commit;
+    this.commits.emit(commit);
   }
 
   async #appendJournal(entries: JournalEntry[]): Promise<number> {
@@ -148,6 +162,7 @@ export class Cache {
   }
 
   async #adoptOthersCommits(): Promise<void> {
+    if (!this.#isShared) return;
     const [row] = await this.#sql('pragma data_version');
     if (row?.data_version === this.#dataVersion) return;
     const rows = await this.#sql('select n, json from journal where n > ? order by n', [this.#journalRead]);
@@ -159,6 +174,6 @@ export class Cache {
     this.docs = this.#saved;
     this.#dataVersion = row?.data_version;
     this.#journalRead = Number(rows.at(-1)?.n ?? this.#journalRead);
-    this.commits.emit({ own: false, nudgesChanged: true, journal, effects: [], nudge: (id) => nudges.get(id) ?? null });
+    this.#tell({ own: false, nudgesChanged: true, journal, effects: [], nudge: (id) => nudges.get(id) ?? null });
   }
 }

@@ -123,6 +123,7 @@ export class NudgeWriter extends NudgeReader {
       };
     };
     const rows: SqlValue[][] = [];
+    const marked: SqlValue[][] = [];
     const removed: string[] = [];
     for (const [id, nudge] of this.changed) {
       const stored = this.#stored.get(id);
@@ -133,9 +134,11 @@ export class NudgeWriter extends NudgeReader {
       }
       count(nudge, 1);
       const flags = [isOpen(nudge), isUnseen(nudge), isUnalerted(nudge)].map(Number);
-      rows.push([id, nudge.contactId, positionOf(nudge), ...flags, JSON.stringify(nudge)]);
+      const keepsPlace = stored && positionOf(stored) === positionOf(nudge) && isOpen(stored) === isOpen(nudge);
+      (keepsPlace ? marked : rows).push([id, nudge.contactId, positionOf(nudge), ...flags, JSON.stringify(nudge)]);
     }
     if (rows.length > 0) await this.sql(UPSERT, [JSON.stringify(rows)]);
+    if (marked.length > 0) await this.sql(MARK, [JSON.stringify(marked)]);
     if (removed.length > 0) {
       await this.sql('delete from nudges where id in (select value from json_each(?))', [JSON.stringify(removed)]);
     }
@@ -149,3 +152,7 @@ const UPSERT = `insert into nudges
   from json_each(?) where true
   on conflict (id) do update set position = excluded.position, open = excluded.open, unseen = excluded.unseen,
     unalerted = excluded.unalerted, json = excluded.json`;
+
+// SQLite rewrites the index of each column that an update names, changed or not, and most changes are receipts.
+const MARK = `update nudges set unseen = value ->> 4, unalerted = value ->> 5, json = value ->> 6
+  from json_each(?) where nudges.id = value ->> 0`;

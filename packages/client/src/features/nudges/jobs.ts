@@ -1,5 +1,5 @@
 import { type CallOutput, type ErrorBody, isPagerError, PagerError } from '@nudge/protocol';
-import type { Change, Commit } from '../../cache/cache.ts';
+import type { Change } from '../../cache/cache.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import type { Core } from '../../core.ts';
 import { enqueue, type Handlers, type Outcome } from '../../outbox/jobs.ts';
@@ -21,14 +21,8 @@ async function fail({ nudgeId }: { nudgeId: string }, error: ErrorBody, change: 
 export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upload' | 'cancel' | 'receipts'> {
   const { cache, link, session } = core;
 
-  let newest: Commit | null = null;
-  cache.commits.add((commit) => {
-    newest = commit;
-  });
-
   async function sendable(nudgeId: string): Promise<StoredNudge | null> {
-    // One that was just written is not read back, or it would leave only after the screen had drawn it.
-    const nudge = newest?.nudge(nudgeId) ?? (await cache.read((nudges) => nudges.byIds([nudgeId])))[0];
+    const nudge = await cache.nudge(nudgeId);
     return nudge && isSendable(nudge) ? nudge : null;
   }
 
