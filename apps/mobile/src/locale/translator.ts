@@ -44,10 +44,20 @@ export function createTranslator(preferred: readonly string[], catalogues: Catal
     interpolation: { escape: isolate },
   });
 
-  function t(sentence: string, values: Values = {}): string {
+  function translate(sentence: string, values: Values): string {
     const english = values.count === 1 && values.one ? values.one : sentence;
     const defaultValue = language === PSEUDO_LANGUAGE ? pseudoTranslate(english) : english;
     return i18n.t(sentence, { defaultValue, count: values.count, replace: values });
+  }
+
+  // A list asks for the same few sentences in every row, and i18next is slow to look one up.
+  const plain = new Map<string, string>();
+
+  function t(sentence: string, values?: Values): string {
+    if (values) return translate(sentence, values);
+    const translated = plain.get(sentence) ?? translate(sentence, {});
+    plain.set(sentence, translated);
+    return translated;
   }
 
   return { t, language, region, direction: i18n.dir(language) };

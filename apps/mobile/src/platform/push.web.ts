@@ -1,4 +1,4 @@
-import type { Cancel, Engine, Happening, Me } from '@nudge/client';
+import type { Cancel, Engine, EngineState, Happening, Me } from '@nudge/client';
 import type { PushAddress, PushPayload } from '@nudge/protocol';
 import { router } from 'expo-router';
 import { alerts } from './alerts.web';
@@ -37,11 +37,15 @@ export async function askToNotify(): Promise<void> {
   await refresh?.();
 }
 
+function namesOf({ contacts, incomingRequests }: EngineState): Owner['names'] {
+  return Object.fromEntries([...contacts, ...incomingRequests].map((each) => [each.userId, each.displayName]));
+}
+
 function ownerOf(engine: Engine): Owner | null {
   const credential = engine.account.receiptCredential();
-  const { session, contacts, incomingRequests } = engine.getState();
-  if (session === 'signed_out') return null;
-  const names = Object.fromEntries([...contacts, ...incomingRequests].map((each) => [each.userId, each.displayName]));
+  const state = engine.getState();
+  if (state.session === 'signed_out') return null;
+  const names = namesOf(state);
   return credential && { ...credential, names, clockOffsetMs: engine.now() - clock.wallTime() };
 }
 
@@ -142,7 +146,7 @@ export function startPush(engine: Engine): Cancel {
     onSoundChange(() => engine.wake()),
     follow(
       engine,
-      ({ session, contacts, incomingRequests, link }) => [session, contacts, incomingRequests, link],
+      (state) => [state.session, JSON.stringify(namesOf(state)), state.link],
       () => writeOwner(ownerOf(engine)),
     ),
     follow(

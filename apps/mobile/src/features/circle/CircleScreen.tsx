@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Screen, size, space, useFontScale, useWide } from '@/design';
 import { useEngineState } from '@/engine';
@@ -31,6 +31,11 @@ function useGrid(people: number): { columns: number; faceSize: number } {
 export function CircleScreen(): ReactElement {
   const wide = useWide();
   const path = usePathname();
+  // Behind another screen, the faces are not drawn again each time that one changes.
+  return <Circle wide={wide} path={wide ? path : '/'} />;
+}
+
+const Circle = memo(function Circle({ wide, path }: { wide: boolean; path: string }): ReactElement {
   const contacts = useEngineState((state) => state.contacts);
   const requestCount = useEngineState((state) => state.incomingRequests.length);
   const timerRuns = useEngineState((state) => state.checkIn !== null);
@@ -39,7 +44,7 @@ export function CircleScreen(): ReactElement {
 
   // The pane swaps what is beside it, so that Back does not walk through every face that was tapped.
   const swaps = useRef(false);
-  swaps.current = wide && path !== '/';
+  swaps.current = path !== '/';
   const open = useCallback((href: string) => (swaps.current ? router.replace(href) : router.navigate(href)), []);
   const openThread = useCallback((contactId: string) => open(`/thread/${contactId}`), [open]);
   const banners = useHomeBanners(open);
@@ -73,7 +78,7 @@ export function CircleScreen(): ReactElement {
           <ContactTile
             {...grid}
             contact={item}
-            selected={wide && path === `/thread/${item.userId}`}
+            selected={path === `/thread/${item.userId}`}
             onOpen={openThread}
             onMenu={setMenuFor}
           />
@@ -99,7 +104,7 @@ export function CircleScreen(): ReactElement {
       {menuFor !== undefined && <ContactMenu visible contactId={menuFor} onClose={() => setMenuFor(undefined)} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A keyboard or screen reader reaches SOS without passing every face.

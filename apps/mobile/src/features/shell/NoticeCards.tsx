@@ -1,6 +1,6 @@
 import type { Notice } from '@nudge/client';
 import { usePathname } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/design';
@@ -49,7 +49,8 @@ export function NoticeCards(): ReactElement {
     if (notice.type === 'signed_out' || isOnScreen(card, path)) return;
     setCards((shown) => withCard(shown, card));
   });
-  useEffect(() => presentNoticesWith((notice) => present(notice)), []);
+  // Ready before the frame connects the engine.
+  useLayoutEffect(() => presentNoticesWith((notice) => present(notice)), []);
   useEffect(() => setCards((shown) => shown.filter((card) => !isOnScreen(card, path))), [path]);
   useEffect(() => {
     if (!userId) setCards([]);

@@ -5,8 +5,7 @@ import { startAppIcon } from '@/platform/app-icon';
 import { isInFront, onFrontChange } from '@/platform/front';
 import { startPush } from '@/platform/push';
 
-function stayConnected(engine: Engine): Cancel {
-  engine.connect();
+function wakeInFront(engine: Engine): Cancel {
   return onFrontChange(() => {
     if (isInFront()) engine.wake();
   });
@@ -14,7 +13,7 @@ function stayConnected(engine: Engine): Cancel {
 
 /** What runs for as long as the app has a screen, signed in or not. */
 const services: ((engine: Engine) => Cancel)[] = [
-  stayConnected,
+  wakeInFront,
   startCrashReports,
   startPush,
   startPagerCheck,

@@ -6,7 +6,7 @@ import { keepUnchanged, PAGE, readWindows, type ThreadWindow } from './window';
 type Read = 'newest' | 'refresh' | 'older' | 'newer';
 
 /** Enough to fill a phone's screen, so that opening draws no more. The list asks for the rest. */
-const FIRST_SCREEN = 10;
+const FIRST_SCREEN = 8;
 
 export interface Thread {
   /** Undefined until the first read. */
