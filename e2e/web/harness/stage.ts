@@ -2,7 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { findChromium } from '@nudge/testkit/programs';
 import { createRunningClock, startTestServer, type TestServer, type TestServerOptions } from '@nudge/testkit/server';
-import { type Browser, type BrowserContextOptions, chromium } from 'playwright-core';
+import {
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+  type LaunchOptions,
+} from 'playwright-core';
 import { type Counterpart, openCounterpart } from './counterpart.ts';
 import { watchForProblems } from './problems.ts';
 import { listenTo } from './speaker.ts';
@@ -31,6 +37,8 @@ export interface StageOptions extends TestServerOptions {
 
 export interface VisitOptions extends BrowserContextOptions {
   path?: string;
+  /** Keeps the profile in this folder, in a browser of its own. Otherwise it is a private one, held in memory. */
+  profileDir?: string;
 }
 
 const newEmail = (): string => `${randomBytes(6).toString('hex')}@example.org`;
@@ -44,8 +52,11 @@ export class Stage {
   readonly problems: string[] = [];
   readonly #counterparts: Counterpart[] = [];
   readonly #origins: string[];
+  readonly #launch: LaunchOptions;
+  readonly #profilesOnDisk: BrowserContext[] = [];
 
-  private constructor(server: TestServer, browser: Browser, allowedOrigins: string[]) {
+  private constructor(server: TestServer, browser: Browser, launch: LaunchOptions, allowedOrigins: string[]) {
+    this.#launch = launch;
     this.server = server;
     this.browser = browser;
     this.#origins = [new URL(server.url).origin, ...allowedOrigins];
@@ -61,21 +72,21 @@ export class Stage {
       `--disable-features=${FEATURES_OFF.join()}`,
       ...browserArgs,
     ];
-    const browser = await chromium.launch({ executablePath: findChromium(), args }).catch(async (error) => {
+    const launch = { executablePath: findChromium(), args };
+    const browser = await chromium.launch(launch).catch(async (error) => {
       await server.close();
       throw error;
     });
-    return new Stage(server, browser, allowedOrigins);
+    return new Stage(server, browser, launch, allowedOrigins);
   }
 
   /** A new browser profile at phone size, signed out. */
-  async visit({ path = '/', ...options }: VisitOptions = {}): Promise<Visitor> {
-    const context = await this.browser.newContext({
-      baseURL: this.server.url,
-      viewport: PHONE,
-      locale: 'en-GB',
-      ...options,
-    });
+  async visit({ path = '/', profileDir, ...options }: VisitOptions = {}): Promise<Visitor> {
+    const settings = { baseURL: this.server.url, viewport: PHONE, locale: 'en-GB', ...options };
+    const context = profileDir
+      ? await chromium.launchPersistentContext(profileDir, { ...this.#launch, ...settings })
+      : await this.browser.newContext(settings);
+    if (profileDir) this.#profilesOnDisk.push(context);
     await watchForProblems(context, this.#origins, (problem) => this.problems.push(problem));
     await listenTo(context);
     const visitor = new Visitor(this.server, await context.newPage());
@@ -137,7 +148,7 @@ export class Stage {
 
   /** Rejects if anything went wrong unseen. */
   async close(): Promise<void> {
-    await this.browser.close();
+    await Promise.all([this.browser, ...this.#profilesOnDisk].map((each) => each.close()));
     await Promise.all(this.#counterparts.map((person) => person.close()));
     await this.server.close();
     if (this.problems.length > 0) throw new Error([...new Set(this.problems)].join('\n'));
