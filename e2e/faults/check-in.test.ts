@@ -61,5 +61,6 @@ test("a daily check-in that arrives after its deadline does not count for the ne
   ana.network.goOnline();
   await ana.engine.sync();
   expect(ana.state.checkIn).toMatchObject({ dueAt: dueAt + DAY, pending: null });
+  await world.settle();
   expect(cleo.state.incomingSos).toMatchObject([{ phase: 'active', missedCheckIn: true }]);
 });

@@ -15,9 +15,14 @@ const shared: BuildOptions = { bundle: true, minify: true, target: 'es2022', tsc
 /** Adds to an Expo web export what Metro does not build: the workers, the microphone's worklet and the icons. */
 export async function addWorkers(output: string): Promise<void> {
   const worker = await bundleHashed(output, 'database-worker.ts', { format: 'esm', loader: { '.wasm': 'file' } });
+  const opener = await bundleHashed(output, 'envelope-worker.ts', { format: 'esm' });
   const worklet = await bundleHashed(output, 'microphone-worklet.ts', { format: 'esm' });
   const boot = await bundleHashed(output, 'boot.ts', {
-    define: { DATABASE_WORKER_URL: JSON.stringify(worker), MICROPHONE_WORKLET_URL: JSON.stringify(worklet) },
+    define: {
+      DATABASE_WORKER_URL: JSON.stringify(worker),
+      ENVELOPE_WORKER_URL: JSON.stringify(opener),
+      MICROPHONE_WORKLET_URL: JSON.stringify(worklet),
+    },
   });
   const page = join(output, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('<title>', `<script src="${boot}"></script>\n<title>`));

@@ -1,6 +1,7 @@
 // Runs before the app's bundle has loaded, so that SQLite starts alongside it.
 
 declare const DATABASE_WORKER_URL: string;
+declare const ENVELOPE_WORKER_URL: string;
 declare const MICROPHONE_WORKLET_URL: string;
 
 const worker = new Worker(DATABASE_WORKER_URL, { type: 'module' });
@@ -10,7 +11,11 @@ const failure = new Promise<never>((_resolve, reject) => {
 // The app looks at it later.
 failure.catch(() => {});
 
-Object.assign(globalThis, { databaseWorker: { worker, failure }, microphoneWorkletUrl: MICROPHONE_WORKLET_URL });
+Object.assign(globalThis, {
+  databaseWorker: { worker, failure },
+  envelopeWorkerUrl: ENVELOPE_WORKER_URL,
+  microphoneWorkletUrl: MICROPHONE_WORKLET_URL,
+});
 
 // Otherwise zod tries `eval` with its first schema, which the content security policy reports as a violation.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

@@ -1,4 +1,4 @@
-import type { Platform, Sodium } from '@nudge/protocol';
+import type { Delivery, Opened, Platform, Sodium } from '@nudge/protocol';
 import type { Notice, Ring } from './views.ts';
 
 export type Cancel = () => void;
@@ -94,6 +94,8 @@ export interface Ports {
   network: Network;
   sql: Sql;
   sodium: Sodium;
+  /** Runs `openEnvelope` on each, in order, away from the engine's thread. Only a backlog is sent here. */
+  openEnvelopes?(deliveries: Delivery[]): Promise<Opened[]>;
   secrets: Secrets;
   files: Files;
   location: Location;

@@ -1,6 +1,7 @@
 import type { Ports } from '@nudge/client';
 import { alerts } from './alerts';
 import { clock } from './clock';
+import { openEnvelopes } from './envelopes';
 import { reportError } from './errors';
 import { files } from './files';
 import { location } from './location';
@@ -11,5 +12,5 @@ import { openSql } from './sql';
 
 export async function openPorts(): Promise<Ports> {
   const [sql, sodium] = await Promise.all([openSql(), loadSodium()]);
-  return { clock, network, sql, sodium, secrets, files, location, alerts, onError: reportError };
+  return { clock, network, sql, sodium, openEnvelopes, secrets, files, location, alerts, onError: reportError };
 }

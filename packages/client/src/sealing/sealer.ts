@@ -1,5 +1,6 @@
 import {
   type Address,
+  type Delivery,
   type DeviceKeys,
   type KeyRing,
   type Opened,
@@ -64,8 +65,12 @@ export class Sealer {
     return sealEnvelope(this.#sodium, { address, body, writtenAt, from, readers: liveDevices(readers) });
   }
 
-  open(address: Address, sealed: SealedForDevice, senderDevices: readonly DeviceKeys[]): Opened {
-    return openEnvelope(this.#sodium, { address, sealed, senderDevices, reader: this.#keys });
+  delivery(address: Address, sealed: SealedForDevice, senderDevices: readonly DeviceKeys[]): Delivery {
+    return { address, sealed, senderDevices, reader: this.#keys };
+  }
+
+  open(delivery: Delivery): Opened {
+    return openEnvelope(this.#sodium, delivery);
   }
 
   /** The body, if it verifies, opens and has the expected shape. */
@@ -75,7 +80,7 @@ export class Sealer {
     sealed: SealedForDevice | null,
     senderDevices: readonly DeviceKeys[],
   ): T | null {
-    const opened = sealed && this.open(address, sealed, senderDevices);
+    const opened = sealed && this.open(this.delivery(address, sealed, senderDevices));
     return opened?.outcome === 'opened' ? (shape.safeParse(opened.body).data ?? null) : null;
   }
 }

@@ -6,7 +6,7 @@ import { applyNudge, applyStatus, reconcileNudges } from '../features/nudges/eve
 import { startRing } from '../features/ringing/rings.ts';
 import { applyIncomingPing, applyIncomingSos, reconcileIncomingSos, settleReplaced } from '../features/sos/incoming.ts';
 import { applyOwnPing, applyOwnSos, reconcileOwnSos, settleOwnSos } from '../features/sos/own.ts';
-import type { PageContext } from './page-context.ts';
+import type { PageContext, ReadEvent } from './page-context.ts';
 
 const MOST_UNREAD = 500;
 
@@ -61,13 +61,15 @@ export function applyPing(page: Pick<PageContext, 'change' | 'sealer'>, ping: So
   applyIncomingPing(page, ping);
 }
 
+export const readEvents = (logged: readonly LoggedEvent[]): ReadEvent[] =>
+  logged.map((raw) => ({ raw, known: event.safeParse(raw).data }));
+
 /** An event that cannot be understood is kept as it came, and never holds up the rest. */
-export async function applyEvents(page: PageContext, logged: readonly LoggedEvent[], areNew = true): Promise<void> {
+export async function applyEvents(page: PageContext, read: readonly ReadEvent[], areNew = true): Promise<void> {
   const { change } = page;
   const unread: LoggedEvent[] = [];
   const understood: [SyncEvent, LoggedEvent][] = [];
-  for (const raw of logged) {
-    const known = event.safeParse(raw).data;
+  for (const { raw, known } of read) {
     if (known) understood.push([known, raw]);
     else unread.push(raw);
     if (!known && areNew) alertForUnknown(page, raw);

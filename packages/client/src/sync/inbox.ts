@@ -2,11 +2,17 @@ import { type Cursor, limits, SECOND, type SosPing, type SyncPage } from '@nudge
 import type { Change } from '../cache/cache.ts';
 import type { Core } from '../core.ts';
 import type { Sealer } from '../sealing/sealer.ts';
-import { applyEvents, applyPing } from './apply-events.ts';
+import { applyEvents, applyPing, readEvents } from './apply-events.ts';
 import type { Inbox } from './link.ts';
-import type { PageContext } from './page-context.ts';
+import { aheadOpener, type Opening } from './open-ahead.ts';
+import type { PageContext, ReadEvent } from './page-context.ts';
 
-type Parts = Pick<Core, 'cache' | 'session' | 'time'>;
+type Parts = Pick<Core, 'ports' | 'tasks' | 'cache' | 'session' | 'time'>;
+
+interface ReadPage extends Omit<SyncPage, 'events'> {
+  events: ReadEvent[];
+  openings: Opening[];
+}
 
 const OFFSET_TOLERANCE = 2 * SECOND;
 
@@ -21,7 +27,7 @@ const isBehind = (page: Cursor, held: Cursor | null): boolean => held?.epoch ===
 /** Socket, poll and push all end here, at one cursor, so nothing is missed and nothing is applied twice. */
 function applyPage(
   { cache, session, time }: Parts,
-  takePage: () => SyncPage,
+  takePage: () => ReadPage,
   deviceId: string,
   asked: Cursor | null,
 ): Promise<boolean> {
@@ -39,8 +45,10 @@ function applyPage(
     if (isSnapshot && isBehind(page.cursor, held) && !isBehind(page.cursor, asked)) return true;
 
     const isRewound = isSnapshot && held !== null && (!isSameEpoch || isBehind(page.cursor, held));
-    const context = { change, sealer: session.sealer, isSnapshot, isFirst: held === null, isRewound };
-    await applyEvents(context, isSnapshot ? page.events : page.events.filter(({ seq }) => seq > (held?.seq ?? 0)));
+    const { sealer } = session;
+    const openedAhead = new Map((await Promise.all(page.openings.map((opening) => opening()))).flat());
+    const context = { change, sealer, isSnapshot, isFirst: held === null, isRewound, openedAhead };
+    await applyEvents(context, isSnapshot ? page.events : page.events.filter(({ raw }) => raw.seq > (held?.seq ?? 0)));
     for (const ping of page.pings ?? []) applyPing(context, ping);
 
     if (isSnapshot || page.cursor.seq > (held?.seq ?? 0)) docs.cursor = page.cursor;
@@ -50,32 +58,36 @@ function applyPage(
 }
 
 /** Nudges are the one thing that cannot be held in memory, and they must not keep an SOS from a full disk. */
-function applyWithoutNudges({ cache, session }: Parts, page: SyncPage, deviceId: string): Promise<void> {
+function applyWithoutNudges({ cache, session }: Parts, page: ReadPage, deviceId: string): Promise<void> {
   return cache.writeOrHold(async (change) => {
     const { cursor, session: stored } = change.docs;
     const isOurs = stored?.deviceId === deviceId && session.identity?.deviceId === deviceId;
     if (!isOurs || page.after === null || cursor?.epoch !== page.cursor.epoch) return;
-    const events = page.events.filter(({ seq, type }) => seq > cursor.seq && NEED_NO_NUDGES.has(type));
+    const events = page.events.filter(({ raw }) => raw.seq > cursor.seq && NEED_NO_NUDGES.has(raw.type));
     const context = laterPage(change, session.sealer);
     await applyEvents(context, events, false);
     for (const ping of page.pings ?? []) applyPing(context, ping);
   });
 }
 
-function canJoin(first: SyncPage, next: SyncPage): boolean {
+function canJoin(first: ReadPage, next: ReadPage): boolean {
   const followsOn = first.after !== null && first.cursor.epoch === next.cursor.epoch && next.after === first.cursor.seq;
   return followsOn && !first.pings && first.events.length + next.events.length <= limits.eventsPerPage;
 }
 
 /** Pages that come faster than the store commits share a transaction, so that no ring waits behind a backlog. */
 export function pageApplier(parts: Parts): Inbox['page'] {
-  let waiting: { page: SyncPage; deviceId: string; applied: Promise<boolean> } | null = null;
-  return (page, deviceId, asked) => {
+  const openAhead = aheadOpener(parts);
+  let waiting: { page: ReadPage; deviceId: string; applied: Promise<boolean> } | null = null;
+  return (wire, deviceId, asked) => {
+    const events = readEvents(wire.events);
+    const page = { ...wire, events, openings: openAhead(events, wire.cursor) };
     if (waiting?.deviceId === deviceId && canJoin(waiting.page, page)) {
-      waiting.page = { ...page, after: waiting.page.after, events: [...waiting.page.events, ...page.events] };
+      const { after, events: earlier, openings } = waiting.page;
+      waiting.page = { ...page, after, events: [...earlier, ...events], openings: [...openings, ...page.openings] };
       return waiting.applied;
     }
-    const take = (): SyncPage => {
+    const take = (): ReadPage => {
       if (waiting === batch) waiting = null;
       return batch.page;
     };
@@ -102,6 +114,6 @@ export async function rereadUnread({ cache, session }: Parts): Promise<void> {
   await cache.write((change) => {
     const { unread } = change.docs;
     change.docs.unread = [];
-    return applyEvents(laterPage(change, session.sealer), unread, false);
+    return applyEvents(laterPage(change, session.sealer), readEvents(unread), false);
   });
 }

@@ -232,6 +232,8 @@ export class Link {
         tasks.run(() => this.#inbox.ping(frame.ping));
         break;
       case 'push':
+        // It proves this socket alive, which brings the nudge too. Fetching as well would read a backlog twice.
+        if (frame.payload.subject === 'nudge' && frame.payload.alert === 'normal') break;
         tasks.run(() => this.#inbox.push(frame.payload));
         break;
       case 'pong':

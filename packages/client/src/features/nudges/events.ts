@@ -1,4 +1,5 @@
 import {
+  type Delivery,
   isClosed,
   isFurther,
   mergeStatus,
@@ -12,8 +13,10 @@ import {
   statusTimes,
 } from '@nudge/protocol';
 import type { Change } from '../../cache/cache.ts';
+import type { Documents } from '../../cache/documents.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import { enqueue, queued } from '../../outbox/jobs.ts';
+import type { Sealer } from '../../sealing/sealer.ts';
 import type { PageContext } from '../../sync/page-context.ts';
 import type { NudgeContent } from '../../views.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
@@ -29,22 +32,39 @@ function contentOf(opened: Exclude<Opened, { outcome: 'forged' }>): NudgeContent
 const needsLaterRelease = ({ content }: StoredNudge): boolean =>
   content.kind === 'unreadable' && content.reason === 'newer';
 
-/** Null for a nudge that is not to be shown: forged, emptied by the server, or not with a contact. */
-function openNudge({ change, sealer }: PageContext, nudge: Nudge): StoredNudge | null {
-  const { id, senderId, recipientId, urgent, sealed, sealedFor } = nudge;
-  const direction = senderId === sealer.userId ? 'sent' : 'received';
-  const contact = contactOf(change.docs, direction === 'sent' ? recipientId : senderId);
+/** Null for a nudge that the server has emptied, or that is not with a contact. */
+export function deliveryOf(docs: Documents, sealer: Sealer, nudge: Nudge): Delivery | null {
+  const { id, senderId, recipientId, urgent, sealed } = nudge;
+  const isOwn = senderId === sealer.userId;
+  const contact = contactOf(docs, isOwn ? recipientId : senderId);
   if (!contact || !sealed) return null;
   // Our own id, not the server's word for it: a nudge that was meant for someone else then fails to verify.
-  const to = direction === 'sent' ? recipientId : sealer.userId;
-  const senderDevices = direction === 'sent' ? ownDevices(change.docs) : contact.devices;
-  const opened = sealer.open({ type: 'nudge', id, senderId, to, urgent }, sealed, senderDevices);
+  const to = isOwn ? recipientId : sealer.userId;
+  const senderDevices = isOwn ? ownDevices(docs) : contact.devices;
+  return sealer.delivery({ type: 'nudge', id, senderId, to, urgent }, sealed, senderDevices);
+}
+
+/** What was opened ahead counts only if no key has changed since, as one may earlier in the same page. */
+function open({ sealer, openedAhead }: PageContext, nudge: Nudge, delivery: Delivery): Opened {
+  const ahead = openedAhead?.get(nudge);
+  const holds = ahead?.delivery.senderDevices === delivery.senderDevices && ahead.delivery.reader === delivery.reader;
+  return holds ? ahead.opened : sealer.open(delivery);
+}
+
+/** Null for a nudge that is not to be shown: forged, emptied by the server, or not with a contact. */
+function openNudge(page: PageContext, nudge: Nudge): StoredNudge | null {
+  const { change, sealer } = page;
+  const { id, senderId, recipientId, urgent, sealedFor } = nudge;
+  const delivery = deliveryOf(change.docs, sealer, nudge);
+  if (!delivery) return null;
+  const opened = open(page, nudge, delivery);
   if (opened.outcome === 'forged') return null;
 
   const status = { ...statusTimes(nudge.status), rings: nudge.status.rings && urgent };
   const writtenAt = Math.min('writtenAt' in opened ? opened.writtenAt : status.createdAt, status.createdAt);
   const content = contentOf(opened);
-  const contactId = contact.connection.userId;
+  const direction = senderId === sealer.userId ? 'sent' : 'received';
+  const contactId = direction === 'sent' ? recipientId : senderId;
   const isPastNews =
     content.kind === 'unreadable' && content.reason === 'other_device' && !shouldRing(status, change.now);
   const local = { withdrawnAt: null, failure: null, alerted: isPastNews, viewed: false };

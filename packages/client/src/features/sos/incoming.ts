@@ -109,7 +109,9 @@ function applyResolved(page: PageContext, sos: ReceivedSos, contact: StoredConta
   const known = change.docs.incomingSos[sos.id];
   const signed =
     sos.safe &&
-    sealer.open(ownAddress('safe', sos.id, sos.senderId), { envelope: sos.safe, key: null }, contact.devices);
+    sealer.open(
+      sealer.delivery(ownAddress('safe', sos.id, sos.senderId), { envelope: sos.safe, key: null }, contact.devices),
+    );
   const phase = signed && signed.outcome === 'locked' ? 'safe' : 'ended';
   if (known?.phase === phase) return;
   const endedAt = fromOptionalTimestamp(sos.endedAt) ?? change.now;
