@@ -152,11 +152,15 @@ function bytesOf({ send, steps = [] }: Item): number {
 export function createNudgeBatcher(context: Context): (item: Item) => Promise<Answer[]> {
   const isItemFault = (error: unknown): boolean => ITEM_FAULT.test(sqlStateOf(error) ?? '');
   return createBatcher<Item, Answer[]>({
-    // A second try finds the nudge that another node stored under the same id at the same moment.
-    run: (items) =>
-      applyBatch(context, items).catch((error) =>
-        items.length === 1 && isItemFault(error) ? applyBatch(context, items) : Promise.reject(error),
-      ),
+    async run(items: Item[]): Promise<() => Answer[][]> {
+      try {
+        return await applyBatch(context, items);
+      } catch (error) {
+        if (items.length > 1 || !isItemFault(error)) throw error;
+        // A second try finds the nudge that another node stored under the same id at the same moment.
+        return applyBatch(context, items);
+      }
+    },
     most: MOST_BYTES_PER_BATCH,
     weightOf: bytesOf,
     keysOf,
