@@ -6,7 +6,7 @@ import { connectedUsers, forgetDeadNodes, noteSeen, recordPresence } from './pre
 import type { LiveEvent, Subscriber } from './subscriber.ts';
 
 type Head = [userId: string, head: number];
-type Message = { heads: Head[] } | { frame: ServerFrame; userId?: string; deviceId?: string };
+type Message = { heads: Head[] } | { frame: ServerFrame; deviceId: string };
 
 interface StateRow {
   user_id: string;
@@ -85,10 +85,6 @@ export class Hub {
   /** This node's sockets of a device, oldest first. */
   subscribersOf(deviceId: string): readonly Subscriber[] {
     return this.#byDevice.get(deviceId) ?? [];
-  }
-
-  sendToUser(userId: string, frame: ServerFrame): void {
-    this.#broadcast({ userId, frame });
   }
 
   sendToDevice(deviceId: string, frame: ServerFrame): void {
@@ -176,9 +172,6 @@ export class Hub {
       }
       return;
     }
-    const { userId, deviceId = '', frame } = message;
-    for (const subscriber of (userId ? this.#byUser.get(userId) : this.#byDevice.get(deviceId)) ?? []) {
-      subscriber.send(frame);
-    }
+    for (const subscriber of this.subscribersOf(message.deviceId)) subscriber.send(message.frame);
   }
 }
