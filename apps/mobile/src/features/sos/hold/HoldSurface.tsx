@@ -5,14 +5,7 @@ import type { HoldSurfaceProps } from './hold-surface-contract';
 /** A shaking finger may drift this far off the button and still hold it. */
 const DRIFT = 96;
 
-export function HoldSurface({
-  label,
-  hint,
-  onHoldStart,
-  onHoldEnd,
-  onActivate,
-  children,
-}: HoldSurfaceProps): ReactElement {
+export function HoldSurface({ label, hint, children, onActivate, ...hold }: HoldSurfaceProps): ReactElement {
   const touched = useRef(false);
   return (
     <Pressable
@@ -27,9 +20,9 @@ export function HoldSurface({
       pressRetentionOffset={DRIFT}
       onPressIn={() => {
         touched.current = true;
-        onHoldStart();
+        hold.onHoldStart();
       }}
-      onPressOut={onHoldEnd}
+      onPressOut={hold.onHoldEnd}
       onPress={() => {
         // A hardware keyboard presses without touching first.
         if (!touched.current) onActivate();
