@@ -30,7 +30,7 @@ test('a timer rings, is extended in one tap, and when it is missed takes no loca
   await ada.goHome();
   await ada.button(phrase('Check-in timer')).click();
   expect(await ada.field('Message').inputValue()).toBe('On the north ridge');
-  await ada.button('15 min').click();
+  await ada.role('switch', '15 min').click();
   expect(await axeViolations(ada.page)).toEqual([]);
   await ada.button('Start timer').click();
   await ada.testId('check-in-running').waitFor();

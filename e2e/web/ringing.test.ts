@@ -57,7 +57,7 @@ test('rings queue, stop when cancelled, and go on after Open in app', async () =
   await sam.role('region', 'Still ringing').getByRole('button', { name: 'Acknowledge' }).click();
   await expectState(maya, third, 'acknowledged');
   expect((await heard(sam.page)).looping).toBe(false);
-  await nudgeWith(sam, 'Third').getByRole('button', { name: "Can't talk" }).waitFor();
+  await nudgeWith(sam, 'Third').getByRole('button', { name: 'Can’t talk' }).waitFor();
 });
 
 test('a ring that runs out over an open thread is missed until someone touches the thread', async () => {

@@ -2,7 +2,7 @@
 const MARK = '[\\u200F\\u202C\\u202E\\u2066-\\u2069]';
 
 function patternOf(text: string): string {
-  return [...text].map((letter) => letter.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&')).join(`${MARK}*`);
+  return [...text].map((letter) => letter.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&').replace("'", "['’]")).join(`${MARK}*`);
 }
 
 /** Matches anything that holds these words, as people read them. */

@@ -1,3 +1,4 @@
+export type { Mood } from './art/shapes';
 export { Avatar } from './components/Avatar';
 export { BackButton } from './components/BackButton';
 export { Badge } from './components/Badge';
@@ -25,6 +26,7 @@ export { toast, toastError } from './components/toast';
 export { useAnnouncement } from './environment/announce';
 export { nativeDriver, useReducedMotion } from './environment/motion';
 export { fontStyle, useFontScale } from './environment/typography';
+export { useLargeText } from './environment/useLargeText';
 export { useWide } from './environment/useWide';
 export { Icon } from './icons/Icon';
 export type { IconName } from './icons/paths';

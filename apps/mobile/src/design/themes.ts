@@ -124,7 +124,8 @@ export const themes: Record<ThemeName, Theme> = {
       sosSoft: '#48192B',
       scrim: '#05050FB3',
     },
-    shadow: '0 4px 18px #00000047',
+    // A shadow alone does not show on so dark a ground.
+    shadow: '0 0 0 1px #B7ABFF1F, 0 4px 18px #00000047',
     avatarTints: ['#54499E', '#7A3F74', '#23616B', '#33579A', '#7A4E35', '#35634A', '#83405A'],
     door: { leaf: '#5A54B4', panel: '#47429A' },
     iconGround: '#23224D',

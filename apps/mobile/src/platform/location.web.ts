@@ -69,5 +69,5 @@ export function askForLocation(): Promise<LocationAccess> {
 
 /** A page cannot open the browser's settings, so it says where they are. */
 export async function openLocationSettings(): Promise<void> {
-  toast(t("Allow location for this site, beside the browser's address bar."), 'error');
+  toast(t('Allow location for this site, beside the browser’s address bar.'), 'error');
 }

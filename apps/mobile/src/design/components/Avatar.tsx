@@ -25,7 +25,7 @@ export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favou
   const { colors } = theme;
   const [brokenUri, setBrokenUri] = useState<string>();
   const initial = initialOf(name);
-  const badgeSize = Math.max(20, Math.round(size * 0.34));
+  const badgeSize = Math.max(20, Math.round(size * 0.32));
 
   function badge(ground: ColorRole, across = badgeSize): ViewStyle[] {
     return [
@@ -65,7 +65,7 @@ export function Avatar({ name, uri, size = sizes.touch, missed, emergency, favou
         </View>
       )}
       {favourite && (
-        <View testID="favourite-badge" style={[badge('surface'), styles.bottomStart]}>
+        <View testID="favourite-badge" style={[badge('accentSoft'), styles.bottomStart]}>
           <Icon name="star" filled size={badgeSize * 0.55} color="accent" />
         </View>
       )}

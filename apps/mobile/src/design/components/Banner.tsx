@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/locale';
 import { useAnnouncement } from '../environment/announce';
+import { useLargeText } from '../environment/useLargeText';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/paths';
 import { useTheme } from '../ThemeProvider';
@@ -31,6 +32,7 @@ interface Props {
 
 export function Banner({ message, title, tone = 'info', icon, action, onDismiss, testID }: Props): ReactElement {
   const { colors } = useTheme();
+  const large = useLargeText();
   const pressing = tone === 'error' || tone === 'sos';
   useAnnouncement(pressing ? message : undefined);
   return (
@@ -42,7 +44,11 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
         tone === 'error' && { borderWidth: 1.5, borderColor: colors.ink },
       ]}
     >
-      <Icon name={icon ?? tones[tone].icon} />
+      {!large && (
+        <View style={title !== undefined && styles.atTop}>
+          <Icon name={icon ?? tones[tone].icon} />
+        </View>
+      )}
       <View style={styles.body}>
         <View role={pressing ? 'alert' : 'status'} aria-live={pressing ? 'assertive' : 'polite'} style={styles.words}>
           {title !== undefined && <Text variant="action">{title}</Text>}
@@ -60,10 +66,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.md,
-    paddingStart: space.lg,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
     borderRadius: radius.card,
   },
+  atTop: { alignSelf: 'flex-start' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: 2 },
 });

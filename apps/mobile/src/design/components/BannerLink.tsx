@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../environment/useLargeText';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/paths';
 import { useTheme } from '../ThemeProvider';
@@ -23,9 +24,11 @@ interface Props {
 /** A banner that is its own button, and so only one row high. */
 export function BannerLink({ title, message, tone = 'info', icon, leading, ...rest }: Props): ReactElement {
   const backgroundColor = useTheme().colors[grounds[tone]];
+  const picture = icon ? <Icon name={icon} /> : leading;
+  const large = useLargeText();
   return (
     <Touchable {...rest} label={[title, message].filter(Boolean).join(', ')} style={[styles.row, { backgroundColor }]}>
-      {icon ? <Icon name={icon} /> : leading}
+      {!large && picture}
       <View style={styles.words}>
         <Text variant="label" strong>
           {title}

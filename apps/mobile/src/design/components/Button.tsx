@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useLargeText } from '../environment/useLargeText';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/paths';
 import { useTheme } from '../ThemeProvider';
@@ -44,6 +45,7 @@ export function Button({
   ...rest
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const large = useLargeText();
   const { ground, pen } = buttonLooks[variant];
   const { icon: iconSize, ...box } = metrics[size];
   return (
@@ -53,10 +55,10 @@ export function Button({
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       feedback={variant === 'sos' ? 'dim' : 'shrink'}
-      style={[styles.button, box, ground && { backgroundColor: colors[ground] }, style]}
+      style={[styles.button, box, large && styles.tight, ground && { backgroundColor: colors[ground] }, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[pen]} />}
-      {icon && !busy && <Icon name={icon} size={iconSize} color={pen} />}
+      {icon && !busy && !large && <Icon name={icon} size={iconSize} color={pen} />}
       <Text variant={size === 'hero' ? 'heading' : 'action'} color={pen} align="center" style={styles.label}>
         {label}
       </Text>
@@ -72,7 +74,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
+    minWidth: 64,
     maxWidth: '100%',
   },
+  tight: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
 });

@@ -39,11 +39,13 @@ interface ChipProps extends TagProps {
   onPress: () => void;
   /** When given, the chip is a switch and takes its tone while on. */
   selected?: boolean;
+  /** Fills its row, together with its neighbours. */
+  fill?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function Chip({ label, icon, tone = 'accent', selected, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, icon, tone = 'accent', selected, fill, ...rest }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { ground, pen } = selected ? tones[tone] : ({ ground: 'surface', pen: 'ink' } as const);
   return (
@@ -54,6 +56,7 @@ export function Chip({ label, icon, tone = 'accent', selected, ...rest }: ChipPr
       style={[
         styles.pill,
         styles.chip,
+        fill && styles.fill,
         { backgroundColor: colors[ground], borderColor: colors[selected ? ground : 'outline'] },
       ]}
     >
@@ -74,7 +77,14 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.pill,
   },
-  tag: { alignSelf: 'flex-start', gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 2 },
+  tag: {
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.field,
+  },
   chip: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs, borderWidth: 1 },
+  fill: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 });

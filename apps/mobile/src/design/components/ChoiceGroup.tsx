@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { direction } from '@/locale';
+import { useLargeText } from '../environment/useLargeText';
 import { Icon } from '../icons/Icon';
 import { useTheme } from '../ThemeProvider';
 import { radius, space } from '../tokens';
@@ -35,6 +36,7 @@ export function ChoiceGroup<Value extends string | number>({
   layout = 'rows',
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const large = useLargeText();
   const radios = useRef<(View | null)[]>([]);
   const chosen = options.findIndex((option) => option.value === value);
 
@@ -93,6 +95,7 @@ export function ChoiceGroup<Value extends string | number>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.tile,
+                large && styles.wholeRow,
                 { backgroundColor: colors.surface, borderColor: index === chosen ? colors.accent : colors.divider },
               ]}
             >
@@ -140,6 +143,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
   },
+  wholeRow: { flexBasis: '100%' },
   corner: { position: 'absolute', top: space.sm, end: space.sm },
   mark: {
     width: 26,

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Mood } from '../art/shapes';
+import { useLargeText } from '../environment/useLargeText';
 import type { MascotKind } from '../mascots/knock';
 import { Mascot } from '../mascots/Mascot';
 import { useTheme } from '../ThemeProvider';
@@ -11,15 +13,16 @@ interface Props {
   title: string;
   message?: string;
   mascot?: MascotKind;
+  mood?: Mood;
   action?: Action;
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, mascot = 'owl', action, children }: Props): ReactElement {
+export function EmptyState({ title, message, mascot = 'owl', mood, action, children }: Props): ReactElement {
   return (
     <View style={styles.centre}>
       <View style={[styles.halo, { backgroundColor: useTheme().colors.accentSoft }]}>
-        <Mascot kind={mascot} size={132} />
+        <Mascot kind={mascot} mood={mood} size={useLargeText() ? 72 : 132} />
       </View>
       <Text variant="heading" heading={2} align="center" style={styles.words}>
         {title}

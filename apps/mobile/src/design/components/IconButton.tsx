@@ -42,7 +42,7 @@ export function IconButton({
       style={[styles.button, { width: size, height: size }, ground && { backgroundColor: colors[ground] }, style]}
     >
       <Icon name={icon} size={size / 2} color={ground ? pen : 'ink'} filled={filled} />
-      <View style={styles.badge}>
+      <View style={[styles.badge, !ground && styles.onIcon]}>
         <Badge count={badge} />
       </View>
     </Touchable>
@@ -52,4 +52,5 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   badge: { position: 'absolute', top: -2, end: -2 },
+  onIcon: { top: 1, end: 0 },
 });

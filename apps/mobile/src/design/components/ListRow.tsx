@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../environment/useLargeText';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/paths';
 import { useTheme } from '../ThemeProvider';
@@ -48,21 +49,22 @@ export function ListRow({
   testID,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const large = useLargeText();
   const name = (
-    <Text userText={userText} align="start" strong={userText}>
+    <Text userText={userText} align="start" strong={userText} numberOfLines={userText && !large ? 1 : undefined}>
       {label}
     </Text>
   );
   const content = (
     <>
-      {leading}
-      {icon && (
+      {!large && leading}
+      {icon && !large && (
         <View style={[styles.icon, { backgroundColor: colors.accentSoft }]}>
           <Icon name={icon} size={22} color="accent" />
         </View>
       )}
       <View style={styles.body}>
-        <View style={[styles.words, value !== undefined && styles.besideValue]}>
+        <View style={[styles.words, value !== undefined && styles.besideValue, large && styles.ownLine]}>
           {status ? (
             <View style={styles.labelLine}>
               {name}
@@ -127,4 +129,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   besideValue: { flexBasis: 88 },
+  ownLine: { flexBasis: '100%' },
 });

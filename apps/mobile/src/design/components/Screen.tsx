@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWide } from '../environment/useWide';
 import { useTheme } from '../ThemeProvider';
 import type { ColorRole } from '../themes';
 import { size, space } from '../tokens';
@@ -24,8 +25,10 @@ interface Props {
   footer?: ReactNode;
   /** `false` for content that scrolls by itself, which also gets no padding. */
   scroll?: boolean;
-  /** Fills a wide window, where otherwise the content is one column. */
-  fullWidth?: boolean;
+  /** How far the content spreads in a wide window. */
+  width?: 'column' | 'columns' | 'full';
+  /** In a wide window, where no thumb has to reach it, the footer then follows the content. */
+  form?: boolean;
   /** Of two screens side by side, one is the navigation. One in a Layer is a region. */
   landmark?: 'main' | 'navigation' | 'region';
   background?: ColorRole;
@@ -44,7 +47,8 @@ export function Screen({
   actions,
   footer,
   scroll = true,
-  fullWidth,
+  width = 'column',
+  form,
   landmark = 'main',
   background = 'canvas',
   contentStyle,
@@ -52,7 +56,8 @@ export function Screen({
   testID,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const column = fullWidth ? undefined : styles.column;
+  const wide = useWide();
+  const column = width !== 'full' && [styles.column, { maxWidth: size[width] }];
   return (
     <SafeAreaView
       role={landmark}
@@ -85,9 +90,8 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          // A keyboard can scroll only what it can focus.
           <ScrollArea
-            {...(Platform.OS === 'web' && { tabIndex: 0, dataSet: { focusRing: 'inset' } })}
+            style={form && wide && styles.hug}
             hasHeader={!hideHeader}
             hasFooter={Boolean(footer)}
             contentContainerStyle={[styles.content, column, contentStyle]}
@@ -105,7 +109,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  hug: { flexGrow: 0 },
+  column: { width: '100%', alignSelf: 'center' },
   header: {
     minHeight: 64,
     flexDirection: 'row',

@@ -1,15 +1,17 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useTheme } from '../ThemeProvider';
 
 interface Props extends ScrollViewProps {
   /** Which edges have something fixed beyond them. */
   hasHeader: boolean;
   hasFooter: boolean;
+  /** `false` where it holds the dialog's own controls. */
+  focusable?: boolean;
 }
 
 /** Draws a line where content passes under a header or a footer, which also says that there is more. */
-export function ScrollArea({ hasHeader, hasFooter, ...props }: Props): ReactElement {
+export function ScrollArea({ hasHeader, hasFooter, focusable = true, ...props }: Props): ReactElement {
   const line = { backgroundColor: useTheme().colors.divider };
   const extent = useRef({ offset: 0, view: 0, content: 0 });
   const [moreAbove, setMoreAbove] = useState(false);
@@ -25,6 +27,8 @@ export function ScrollArea({ hasHeader, hasFooter, ...props }: Props): ReactElem
     <>
       <View style={[styles.edge, hasHeader && moreAbove && line]} />
       <ScrollView
+        // A keyboard can scroll only what it can focus.
+        {...(Platform.OS === 'web' && focusable && { tabIndex: 0, dataSet: { focusRing: 'inset' } })}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}

@@ -60,7 +60,12 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
             </Text>
             <IconButton icon="close" label={t('Close')} onPress={onClose} />
           </View>
-          <ScrollArea hasHeader hasFooter={Boolean(footer)} contentContainerStyle={styles.content}>
+          <ScrollArea
+            focusable={Boolean(footer)}
+            hasHeader
+            hasFooter={Boolean(footer)}
+            contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
+          >
             {children}
           </ScrollArea>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
+  aboveFooter: { paddingBottom: space.md },
   footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });

@@ -30,8 +30,24 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
       onPress={() => onChange(!value)}
       control={{ role: 'switch', 'aria-checked': value }}
       trailing={
-        <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.outline }]}>
-          <Animated.View style={[styles.thumb, { backgroundColor: colors.surface, transform: [{ translateX }] }]}>
+        <View
+          style={[
+            styles.track,
+            {
+              backgroundColor: value ? colors.accent : colors.canvas,
+              borderColor: value ? colors.accent : colors.outline,
+            },
+          ]}
+        >
+          <Animated.View
+            style={[
+              styles.thumb,
+              {
+                backgroundColor: value ? colors.surface : colors.outline,
+                transform: [{ translateX }, { scale: value ? 1 : 0.7 }],
+              },
+            ]}
+          >
             {value && <Icon name="check" size={16} color="accent" />}
           </Animated.View>
         </View>
@@ -41,6 +57,6 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 52, padding: 3, borderRadius: radius.pill },
+  track: { width: 52, padding: 1, borderWidth: 2, borderRadius: radius.pill },
   thumb: { width: 26, height: 26, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
 });

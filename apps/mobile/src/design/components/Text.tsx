@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 import { direction } from '@/locale';
 import { fontStyle } from '../environment/typography';
 import { useTheme } from '../ThemeProvider';
 import type { ColorRole } from '../themes';
-import { type TextVariant, typeScale } from '../tokens';
+import { largestScale, type TextVariant, typeScale } from '../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -45,11 +51,22 @@ export function Text({
   if (tabular) look.fontVariant = ['tabular-nums'];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={largestScale(variant)}
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : undefined}
       {...(Platform.OS === 'web' && !userText && { dir: direction })}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[{ maxWidth: '100%' }, look, style]}
+      style={[styles.text, align === 'center' ? styles.balanced : !userText && styles.prose, look, style]}
     />
   );
 }
+
+/** Keeps a browser from leaving one word alone on the last line. React Native's types do not know it. */
+const wrapping = (textWrapStyle: string): TextStyle => (Platform.OS === 'web' ? ({ textWrapStyle } as TextStyle) : {});
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+  balanced: wrapping('balance'),
+  prose: wrapping('pretty'),
+});

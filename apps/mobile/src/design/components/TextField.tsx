@@ -1,12 +1,12 @@
 import { type ReactElement, type Ref, useId, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { t } from '@/locale';
 import { useAnnouncement } from '../environment/announce';
 import { fontStyle } from '../environment/typography';
 import { Icon } from '../icons/Icon';
 import { useTheme } from '../ThemeProvider';
-import { radius, size, space } from '../tokens';
+import { largestScale, radius, size, space } from '../tokens';
 import { Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {
@@ -24,6 +24,11 @@ interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {
 }
 
 const COUNTER_FROM = 0.8;
+
+/** A browser keeps the focused field in view, but not the error below it. */
+function reveal(notes: View | null): void {
+  if (Platform.OS === 'web') (notes as unknown as HTMLElement | null)?.scrollIntoView({ block: 'nearest' });
+}
 
 export function TextField({
   label,
@@ -44,6 +49,7 @@ export function TextField({
   const used = limit === undefined ? 0 : countGraphemes(input.value);
   const counting = limit !== undefined && used >= limit * COUNTER_FROM;
   const restingBorder = focused ? colors.accent : colors.outline;
+  const variant = code ? 'title' : 'body';
   const note = error || hint;
   return (
     <View style={styles.field}>
@@ -59,7 +65,7 @@ export function TextField({
         placeholderTextColor={colors.inkMuted}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={largestScale(variant)}
         {...input}
         onFocus={(event) => {
           setFocused(true);
@@ -71,7 +77,7 @@ export function TextField({
         }}
         style={[
           styles.input,
-          fontStyle(code ? 'title' : 'body'),
+          fontStyle(variant),
           code && styles.code,
           input.multiline && styles.multiline,
           { color: colors.ink, backgroundColor: colors.surface, borderColor: error ? colors.ink : restingBorder },
@@ -79,7 +85,7 @@ export function TextField({
         ]}
       />
       {(Boolean(note) || counting) && (
-        <View style={styles.notes}>
+        <View ref={error ? reveal : undefined} style={styles.notes}>
           {Boolean(error) && <Icon name="warning" size={20} />}
           <Text
             key={error}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { t } from '@/locale';
+import { useLargeText } from '../environment/useLargeText';
 import type { IconName } from '../icons/paths';
 import { type Action, Button } from './Button';
 import type { ButtonVariant } from './buttonLooks';
@@ -63,12 +64,28 @@ export function Confirm({
   children,
   ...sheet
 }: ConfirmProps): ReactElement {
+  const large = useLargeText();
   return (
-    <Sheet {...sheet}>
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            onPress={onConfirm}
+            variant={variant}
+            icon={icon}
+            busy={busy}
+            disabled={disabled}
+          />
+          <Button label={cancelLabel} onPress={sheet.onClose} variant="quiet" size="small" />
+        </>
+      }
+    >
+      {/* With large text, a warning after the message would be out of sight. */}
+      {large && children}
       <Text color="inkMuted">{message}</Text>
-      {children}
-      <Button label={confirmLabel} onPress={onConfirm} variant={variant} icon={icon} busy={busy} disabled={disabled} />
-      <Button label={cancelLabel} onPress={sheet.onClose} variant="quiet" size="small" />
+      {!large && children}
     </Sheet>
   );
 }

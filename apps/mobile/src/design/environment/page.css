@@ -28,6 +28,11 @@ body {
   box-shadow: none;
 }
 
+::-webkit-calendar-picker-indicator {
+  font-size: 0.6em;
+  opacity: 0.7;
+}
+
 [data-initial]::before {
   content: attr(data-initial);
 }

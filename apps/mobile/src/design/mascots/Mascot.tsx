@@ -2,7 +2,7 @@ import { memo, type ReactElement, useEffect, useEffectEvent, useMemo, useState }
 import { Animated, StyleSheet, View } from 'react-native';
 import { Drawing } from '../art/Drawing';
 import type { Point } from '../art/geometry';
-import { CANVAS } from '../art/shapes';
+import { CANVAS, type Mood } from '../art/shapes';
 import { useReducedMotion } from '../environment/motion';
 import { useTheme } from '../ThemeProvider';
 import { FEET, leftArm, rightArm } from './character';
@@ -15,6 +15,8 @@ interface Props {
   kind: MascotKind;
   size: number;
   pose?: MascotPose;
+  /** The face between blinks and knocks. */
+  mood?: Mood;
   /** Shown by default while knocking. */
   door?: boolean;
   /** Called when a single knock or a hop has ended. */
@@ -24,7 +26,13 @@ interface Props {
 const expressions = { idle: 'closed', hop: 'happy', knock: 'straining', 'knock-loop': 'straining' } as const;
 
 /** Decoration, so hidden from screen readers. To replay a pose, change the `key`. */
-export function Mascot({ pose = 'idle', door = pose.startsWith('knock'), onDone, ...props }: Props): ReactElement {
+export function Mascot({
+  pose = 'idle',
+  mood = 'awake',
+  door = pose.startsWith('knock'),
+  onDone,
+  ...props
+}: Props): ReactElement {
   const still = useReducedMotion();
   const finish = useEffectEvent(() => onDone?.());
   useEffect(() => {
@@ -32,13 +40,14 @@ export function Mascot({ pose = 'idle', door = pose.startsWith('knock'), onDone,
     const timer = setTimeout(() => finish(), poseLength(pose));
     return () => clearTimeout(timer);
   }, [pose]);
-  return <Scene key={`${props.kind} ${pose} ${still}`} {...props} pose={pose} door={door} still={still} />;
+  return <Scene key={`${props.kind} ${pose} ${still}`} {...props} pose={pose} mood={mood} door={door} still={still} />;
 }
 
 const Scene = memo(function Scene({
   kind,
   size,
   pose,
+  mood,
   door,
   still,
 }: Required<Omit<Props, 'onDone'>> & { still: boolean }): ReactElement {
@@ -58,11 +67,11 @@ const Scene = memo(function Scene({
       door: doorway(doorColors),
       ripple: ripple(atDoor(character.knock.contact)),
       body: [...character.body, leftArm(character, pose === 'hop' ? -35 : character.restingArm)],
-      face: character.face({ mood: 'awake', atDoor: turned }),
+      face: character.face({ mood, atDoor: turned }),
       expression: character.face({ mood: expressions[pose], atDoor: turned }),
       arm: [rightArm(character, character.restingArm)],
     };
-  }, [character, pose, doorColors]);
+  }, [character, pose, mood, doorColors]);
 
   const time = pose === 'knock-loop' ? Animated.modulo(clock, poseLength(pose)) : clock;
   const tracks = keyframes(character, pose);

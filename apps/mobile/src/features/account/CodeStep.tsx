@@ -15,6 +15,7 @@ export function CodeStep({ signIn }: { signIn: SignIn }): ReactElement {
   return (
     <Screen
       title={t('Enter your code')}
+      form
       back={signIn.startOver}
       footer={<Button label={t('Continue')} onPress={signIn.verify} busy={signIn.busy} />}
     >
@@ -40,6 +41,7 @@ export function CodeStep({ signIn }: { signIn: SignIn }): ReactElement {
         onSubmitEditing={() => signIn.verify()}
         error={signIn.error}
         hint={t('It works for {{time}}.', { time: formatSpan(timings.codeLifetime) })}
+        placeholder="___ ___"
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -13,6 +13,7 @@ export function DeviceStep({ signIn }: { signIn: SignIn }): ReactElement {
   return (
     <Screen
       title={t('Make room for this device')}
+      form
       back={signIn.startOver}
       footer={
         <>

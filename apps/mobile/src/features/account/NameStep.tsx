@@ -11,6 +11,7 @@ export function NameStep({ signIn }: { signIn: SignIn }): ReactElement {
   return (
     <Screen
       title={t('Who’s there?')}
+      form
       back={signIn.startOver}
       footer={<Button label={t('Continue')} onPress={finish} busy={signIn.busy} />}
     >

@@ -78,7 +78,12 @@ function ServerForm({ current }: { current: string | null }): ReactElement {
   }
 
   return (
-    <Screen title={t('Server')} back footer={<Button label={t('Use this server')} onPress={submit} busy={move.busy} />}>
+    <Screen
+      title={t('Server')}
+      back
+      form
+      footer={<Button label={t('Use this server')} onPress={submit} busy={move.busy} />}
+    >
       <Text>
         {t('You and your people use the same server. Ask one of them for its address, or scan their pager ID.')}
       </Text>

@@ -11,9 +11,8 @@ export function AnswerButtons({ answers, ringing }: { answers: Answers; ringing?
         {EXTENSIONS.map((byMs) => (
           <Button
             key={byMs}
-            label={formatSpan(byMs)}
+            label={t('+{{time}}', { time: formatSpan(byMs) })}
             spokenLabel={t('Extend by {{time}}', { time: formatSpan(byMs) })}
-            icon="plus"
             variant={ringing ? 'surface' : 'secondary'}
             style={styles.extension}
             onPress={() => answers.extend(byMs)}

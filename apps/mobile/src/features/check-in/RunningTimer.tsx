@@ -46,7 +46,7 @@ export function RunningTimer({ checkIn }: { checkIn: CheckInView }): ReactElemen
       )}
       <View style={styles.dial}>
         <TimeLeft dueAt={checkIn.dueAt} />
-        <Text variant="heading" heading={2} align="center">
+        <Text variant="heading" heading={2} align="center" style={styles.deadline}>
           {formatDayAndClock(checkIn.dueAt, now)}
         </Text>
         <Text variant="label" color="inkMuted" align="center">
@@ -76,4 +76,4 @@ export function RunningTimer({ checkIn }: { checkIn: CheckInView }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ dial: { alignItems: 'center', gap: space.sm } });
+const styles = StyleSheet.create({ dial: { alignItems: 'center', gap: space.sm }, deadline: { marginTop: space.sm } });

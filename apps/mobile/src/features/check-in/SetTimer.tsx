@@ -2,7 +2,7 @@ import { HOUR, limits, MINUTE, SECOND } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Card, Chip, Screen, Section, SwitchRow, space, Text, TextField } from '@/design';
-import { useAction, useEngine, useNow, usePreference } from '@/engine';
+import { useAction, useEngine, useEngineState, useNow, usePreference } from '@/engine';
 import { WhoIsAlertedRow } from '@/features/sos';
 import { formatDay, formatSpan, t } from '@/locale';
 import { type Choice, dailyAt, deadlineOf, timeOfDay } from './deadline';
@@ -13,6 +13,7 @@ const LENGTHS = [15 * MINUTE, 30 * MINUTE, HOUR, 3 * HOUR];
 export function SetTimer(): ReactElement {
   const engine = useEngine();
   const now = useNow(5 * SECOND);
+  const offline = useEngineState((state) => state.link === 'offline');
   const [choice, setChoice] = useState<Choice>({ inMs: HOUR });
   const [daily, setDaily] = useState(false);
   // Kept until the timer is set, so that going back loses nothing.
@@ -32,10 +33,18 @@ export function SetTimer(): ReactElement {
     </>
   );
   return (
-    <Screen title={t('Check-in timer')} back footer={footer} contentStyle={styles.content} testID="check-in-set">
+    <Screen title={t('Check-in timer')} back form footer={footer} contentStyle={styles.content} testID="check-in-set">
+      {offline && start.error === undefined && (
+        <Banner
+          tone="warning"
+          icon="offline"
+          title={t('No connection')}
+          message={t('You need one to start a timer.')}
+        />
+      )}
       <Card style={styles.card}>
         <Text variant="heading" heading={2} align="center">
-          {t("Alert my people if I haven't checked in by")}
+          {t('Alert my people if I haven’t checked in by')}
         </Text>
         <TimePicker label={t('Check in by')} at={dueAt} onChange={(time) => setChoice({ time })} />
         <Text variant="label" color="inkMuted" align="center">
@@ -46,7 +55,13 @@ export function SetTimer(): ReactElement {
         </Text>
         <View style={styles.lengths}>
           {LENGTHS.map((inMs) => (
-            <Chip key={inMs} label={formatSpan(inMs)} onPress={() => setChoice({ inMs })} />
+            <Chip
+              key={inMs}
+              fill
+              selected={'inMs' in choice && choice.inMs === inMs}
+              label={formatSpan(inMs)}
+              onPress={() => setChoice({ inMs })}
+            />
           ))}
         </View>
       </Card>
@@ -79,6 +94,6 @@ export function SetTimer(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: space.lg, paddingTop: 0 },
   card: { alignItems: 'center' },
-  lengths: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+  lengths: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   message: { minHeight: 80 },
 });

@@ -2,7 +2,7 @@ import type { Contact } from '@nudge/client';
 import { formatPagerId } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow, Section, Sheet, SwitchRow, space, Text } from '@/design';
+import { ListRow, Section, Sheet, SwitchRow, space, Text, useLargeText } from '@/design';
 import { PersonAvatar, useContact } from '@/engine';
 import { ContactNumberRow } from '@/features/sos';
 import { t } from '@/locale';
@@ -27,6 +27,7 @@ export function ContactMenu({ contactId, visible, onClose }: Props): ReactElemen
 
 function OpenMenu({ contact, onClose }: { contact: Contact; onClose: () => void }): ReactElement {
   const change = useEntryChange();
+  const large = useLargeText();
   const [sheet, setSheet] = useState<keyof typeof sheets>();
   const { userId } = contact;
   if (sheet) {
@@ -36,7 +37,7 @@ function OpenMenu({ contact, onClose }: { contact: Contact; onClose: () => void 
   return (
     <Sheet visible title={contact.displayName} onClose={onClose}>
       <View style={styles.person}>
-        <PersonAvatar person={contact} size={56} />
+        {!large && <PersonAvatar person={contact} size={56} />}
         <View style={styles.facts}>
           <Text variant="label" color="inkMuted">
             {t('Pager ID {{id}}', { id: formatPagerId(contact.pagerId) })}
@@ -68,7 +69,7 @@ function OpenMenu({ contact, onClose }: { contact: Contact; onClose: () => void 
         <SwitchRow
           icon="hidden"
           label={t('Leave out of my SOS')}
-          description={t('They are not told')}
+          description={t('They never see this choice')}
           value={!contact.inSos}
           onChange={(leftOut) => change(userId, { inSos: !leftOut })}
         />
@@ -76,7 +77,7 @@ function OpenMenu({ contact, onClose }: { contact: Contact; onClose: () => void 
       <Section>
         <ContactNumberRow person={contact} />
         <ListRow icon="key" label={t('Safety number')} onPress={() => setSheet('safety')} />
-        <ListRow icon="minus" label={t('Remove from circle')} onPress={() => setSheet('remove')} />
+        <ListRow icon="person-remove" label={t('Remove from circle')} onPress={() => setSheet('remove')} />
         <ListRow icon="block" label={t('Block')} onPress={() => setSheet('block')} />
         <ListRow icon="flag" label={t('Report')} onPress={() => setSheet('report')} />
       </Section>

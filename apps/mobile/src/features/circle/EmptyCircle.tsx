@@ -16,7 +16,7 @@ export function EmptyCircle({ onAdd }: { onAdd: () => void }): ReactElement {
   return (
     <View style={styles.stack}>
       {tall && !wide ? (
-        <EmptyState mascot={mascot} title={title} action={action} />
+        <EmptyState mascot={mascot} title={title} message={t('Or share yours with them.')} action={action} />
       ) : (
         <View style={styles.plain}>
           <Text variant="heading" heading={2} align="center">

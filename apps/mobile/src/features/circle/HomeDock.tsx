@@ -1,13 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, size, space, Text, useFontScale, useTheme } from '@/design';
+import { Button, IconButton, size, space, Text, useLargeText, useTheme } from '@/design';
 import { useEngineState } from '@/engine';
 import { SosHoldButton } from '@/features/sos';
 import { t } from '@/locale';
 import { unlockSound, useSoundBlocked } from '@/platform/sound';
-
-/** Larger captions would run into the SOS button. */
-const LARGEST_CAPTION_SCALE = 1.5;
 
 export function HomeDock({ open }: { open: (href: string) => void }): ReactElement {
   const { colors } = useTheme();
@@ -41,7 +38,8 @@ interface SideButtonProps extends ComponentProps<typeof IconButton> {
 }
 
 function SideButton({ side, caption, ...button }: SideButtonProps): ReactElement {
-  const captioned = useFontScale() <= LARGEST_CAPTION_SCALE;
+  // A large caption would run into the SOS button.
+  const captioned = !useLargeText();
   return (
     <View style={[styles.side, styles[side]]}>
       <IconButton {...button} variant="secondary" size={size.button} />

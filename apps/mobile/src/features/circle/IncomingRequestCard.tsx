@@ -2,7 +2,7 @@ import type { IncomingRequest } from '@nudge/client';
 import { formatPagerId } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet, Button, Card, IconButton, space, Text, toast, toastError } from '@/design';
+import { ActionSheet, Button, Card, IconButton, space, Text, toast, toastError, useLargeText } from '@/design';
 import { PersonAvatar, useAction, useEngine } from '@/engine';
 import { formatAge, isolate, t } from '@/locale';
 import { BlockConfirm } from './confirmations';
@@ -10,6 +10,7 @@ import { ReportSheet } from './ReportSheet';
 
 export function IncomingRequestCard({ request, now }: { request: IncomingRequest; now: number }): ReactElement {
   const engine = useEngine();
+  const large = useLargeText();
   const name = request.displayName;
   const [sheet, setSheet] = useState<'more' | 'block' | 'report'>();
   const close = (): void => setSheet(undefined);
@@ -22,9 +23,9 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
   return (
     <Card>
       <View style={styles.person}>
-        <PersonAvatar person={request} size={56} />
+        {!large && <PersonAvatar person={request} />}
         <View style={styles.words}>
-          <Text userText align="start" variant="heading">
+          <Text userText align="start" variant="action">
             {name}
           </Text>
           <Text variant="label" color="inkMuted">
@@ -34,7 +35,12 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
             {t('Asked {{age}}', { age: formatAge(request.at, now) })}
           </Text>
         </View>
-        <IconButton icon="more" label={t('More about {{name}}', { name })} onPress={() => setSheet('more')} />
+        <IconButton
+          style={styles.more}
+          icon="more"
+          label={t('More about {{name}}', { name })}
+          onPress={() => setSheet('more')}
+        />
       </View>
       <View style={styles.buttons}>
         <Button
@@ -71,6 +77,7 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
+  more: { alignSelf: 'flex-start', margin: -space.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
 });

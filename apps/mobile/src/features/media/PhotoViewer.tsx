@@ -30,7 +30,7 @@ export function PhotoViewer({ uri, width, height, label, onClose }: Props): Reac
         <View style={[styles.tools, { top: insets.top + space.md }]}>
           <IconButton icon="close" label={t('Close')} variant="surface" onPress={onClose} />
           <IconButton
-            icon={zoomed ? 'minus' : 'plus'}
+            icon={zoomed ? 'zoom-out' : 'zoom-in'}
             label={zoomed ? t('Zoom out') : t('Zoom in')}
             variant="surface"
             onPress={() => setZoomed(!zoomed)}

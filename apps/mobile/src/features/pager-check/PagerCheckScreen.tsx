@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { Button, Loading, Screen, Section } from '@/design';
 import { OfflineBanner, useEngine } from '@/engine';
@@ -13,6 +13,7 @@ import { Verdict } from './Verdict';
 export function PagerCheckScreen(): ReactElement {
   const engine = useEngine();
   const findings = useFindings();
+  const fromSettings = useLocalSearchParams().from === 'settings';
   useEffect(() => {
     checkPager(engine).catch(reportError);
     // The host may have added push credentials. Offline, the last answer stands.
@@ -27,7 +28,7 @@ export function PagerCheckScreen(): ReactElement {
       footer={
         <>
           <TestRing />
-          <Button label={t('Continue')} onPress={() => router.dismissTo('/')} />
+          {!fromSettings && <Button label={t('Continue')} onPress={() => router.dismissTo('/')} />}
         </>
       }
     >

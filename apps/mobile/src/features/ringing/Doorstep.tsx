@@ -3,7 +3,17 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Mascot, type MascotPose, radius, size, space, ThemeScope, useFontScale, useTheme } from '@/design';
+import {
+  Mascot,
+  type MascotPose,
+  radius,
+  size,
+  space,
+  ThemeScope,
+  useFontScale,
+  useLargeText,
+  useTheme,
+} from '@/design';
 
 interface Props {
   mascot: MascotKind;
@@ -18,6 +28,7 @@ interface Props {
   testID: string;
 }
 
+const SMALLEST_SCENE = 100;
 const LARGEST_SCENE = 300;
 
 /** The amber screen with a mascot at the door. Amber is the same in every theme, so what stands on it is too. */
@@ -27,6 +38,8 @@ export function Doorstep({ mascot, pose, above, actions, wordy, onTouch, childre
   const { height } = useWindowDimensions();
   const share = (wordy ? 0.18 : height < 700 ? 0.27 : 0.34) / useFontScale();
   const scene = Math.round(Math.min(LARGEST_SCENE, height * share));
+
+  const crowded = useLargeText() && scene < SMALLEST_SCENE;
 
   function noticeTouch(): boolean {
     onTouch?.();
@@ -45,12 +58,14 @@ export function Doorstep({ mascot, pose, above, actions, wordy, onTouch, childre
         contentContainerStyle={[styles.column, styles.content]}
       >
         <ThemeScope theme="mono">{above}</ThemeScope>
-        <View>
-          <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors.paper }]} />
-          <View style={{ padding: scene / 12 }}>
-            <Mascot kind={mascot} pose={pose} door size={scene - scene / 6} />
+        {!crowded && (
+          <View>
+            <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors.paper }]} />
+            <View style={{ padding: scene / 12 }}>
+              <Mascot kind={mascot} pose={pose} door size={scene - scene / 6} />
+            </View>
           </View>
-        </View>
+        )}
         <ThemeScope theme="mono">{children}</ThemeScope>
       </ScrollView>
       <View style={[styles.column, styles.actions]}>

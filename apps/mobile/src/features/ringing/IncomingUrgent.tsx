@@ -2,8 +2,19 @@ import type { Ring } from '@nudge/client';
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, type IconName, radius, space, stickerLabel, Text, useAnnouncement, useTheme } from '@/design';
-import { useAction, useEngine, useEngineState } from '@/engine';
+import {
+  Button,
+  Icon,
+  type IconName,
+  radius,
+  space,
+  stickerLabel,
+  Text,
+  useAnnouncement,
+  useLargeText,
+  useTheme,
+} from '@/design';
+import { PersonAvatar, useAction, useEngine, useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { reportError } from '@/platform/errors';
 import { ringText } from '@/platform/notice-text';
@@ -47,8 +58,10 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
     await engine.ringing.acknowledge(ring);
   }, closeAnswers);
   const { title, body, href } = ringText(ring);
+  const sender = ring.subject !== 'test' && ring.from;
   const attachment = attachmentOf(ring);
   const wordy = (ring.text?.length ?? 0) >= WORDY_FROM;
+  const large = useLargeText();
   const touched = useRef(false);
   useKnockHaptics();
   useAnnouncement(`${title}. ${body}`);
@@ -100,9 +113,21 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
       }
     >
       <View role="alert" style={styles.words}>
-        <Text variant="display" heading={1} userText color="onUrgent" align="center" numberOfLines={2}>
-          {ring.subject !== 'test' && ring.from ? ring.from.displayName : title}
-        </Text>
+        <View style={styles.sender}>
+          {sender && !large && <PersonAvatar person={sender} />}
+          <Text
+            variant="display"
+            heading={1}
+            userText
+            color="onUrgent"
+            align="center"
+            numberOfLines={2}
+            style={styles.shrink}
+          >
+            {sender ? sender.displayName : title}
+          </Text>
+        </View>
+        <View style={[styles.tail, { backgroundColor: colors.paper }]} />
         <View style={[styles.note, { backgroundColor: colors.paper }]}>
           {attachment && (
             <View style={styles.line}>
@@ -144,5 +169,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  words: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm },
+  words: { alignSelf: 'stretch', alignItems: 'center' },
+  sender: { flexDirection: 'row', alignItems: 'center', gap: space.md, maxWidth: '100%' },
+  // Makes the note a speech bubble, which would otherwise look like a button.
+  tail: {
+    width: 16,
+    height: 16,
+    marginTop: space.md,
+    marginBottom: -9,
+    borderRadius: 3,
+    transform: [{ rotate: '45deg' }],
+  },
 });

@@ -24,7 +24,7 @@ export function QuickAnswers({ contactId, nudgeId, large, onSent }: Props): Reac
   });
   return (
     <View role="group" aria-label={t('Quick answers')} style={large ? styles.column : styles.row}>
-      {[t('On my way'), t("Can't talk"), t('10 minutes')].map((text) =>
+      {[t('On my way'), t('Can’t talk'), t('10 minutes')].map((text) =>
         large ? (
           <Button key={text} label={text} variant="surface" onPress={() => answer(text)} />
         ) : (

@@ -15,6 +15,7 @@ export function BlockedScreen(): ReactElement {
       {blocked.length === 0 ? (
         <EmptyState
           mascot={mascot}
+          mood="happy"
           title={t('Nobody is blocked')}
           message={t('You can block someone from their thread or their request.')}
         />

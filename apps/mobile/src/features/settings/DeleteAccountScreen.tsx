@@ -17,6 +17,7 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen
       title={t('Delete account')}
       back
+      form
       footer={
         <Button
           label={t('Delete my account')}
@@ -34,12 +35,12 @@ export function DeleteAccountScreen(): ReactElement {
       <Section title={t('This cannot be undone')}>
         <ListRow
           icon="people"
-          label={t('Your profile and circle go')}
+          label={t('Your profile and circle are erased')}
           description={t('Nobody can page you any more.')}
         />
         <ListRow
           icon="nudge"
-          label={t('Your threads go')}
+          label={t('Your threads are erased')}
           description={t('In both directions, with photos and voice.')}
         />
         <ListRow

@@ -32,7 +32,14 @@ export function DevicesScreen(): ReactElement {
   const others = devices?.filter(({ id }) => id !== deviceId) ?? [];
   return (
     <Screen title={t('Devices')} back>
-      {error !== undefined && <Banner tone="error" message={error} action={{ label: t('Try again'), onPress: load }} />}
+      {error !== undefined && (
+        <Banner
+          tone="error"
+          title={t('Your devices could not be listed')}
+          message={error}
+          action={{ label: t('Try again'), onPress: load }}
+        />
+      )}
       {!devices && error === undefined && <Loading label={t('Asking the server for your devices')} />}
       {own && (
         <Section

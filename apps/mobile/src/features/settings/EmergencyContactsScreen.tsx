@@ -29,12 +29,12 @@ export function EmergencyContactsScreen(): ReactElement {
         />
       ) : (
         <>
-          <Text>
-            {t(
-              'Your SOS rings these people first. If none of them responds within a minute, it rings the rest of your circle. With nobody chosen, everyone is rung at once.',
+          <Text>{t('Choose who your SOS rings first.')}</Text>
+          <Section
+            footer={t(
+              'If none of them responds within a minute, it rings the rest of your circle. With nobody chosen, everyone is rung at once.',
             )}
-          </Text>
-          <Section>
+          >
             {contacts.map((contact) => (
               <SwitchRow
                 key={contact.userId}

@@ -47,14 +47,14 @@ export function PrivacyScreen(): ReactElement {
         title={t('The server and its host')}
         facts={[
           t(
-            'Your email address or Apple identity, name, photo and settings, your devices, when they connect and from which network address.',
+            'They see your email address or Apple identity, name, photo and settings, your devices, when they connect and from which network address.',
           ),
-          t('Who is in your circle and how you marked them, whom you blocked, and the reports that you send.'),
-          t('Who nudged whom and when, the kind and rough size, whether it was urgent, and how far it got.'),
+          t('They see who is in your circle and how you marked them, whom you blocked, and the reports that you send.'),
+          t('They see who nudged whom and when, the kind and rough size, whether it was urgent, and how far it got.'),
           t(
-            'When you start an SOS or a check-in timer, who is alerted and who responds. Never what you wrote or where you are.',
+            'When you start an SOS or a check-in timer, they see who is alerted and who responds. Never what you wrote or where you are.',
           ),
-          t('When you delete your account, it keeps your retired pager ID and any reports about it.'),
+          t('When you delete your account, they keep your retired pager ID and any reports about it.'),
           ...(Platform.OS === 'web'
             ? [
                 t(

@@ -26,6 +26,7 @@ export function ProfileScreen(): ReactElement {
     <Screen
       title={t('Profile')}
       back
+      form
       footer={
         draft !== null && (
           <>

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactElement {
           icon="bell"
           label={t('Pager check')}
           description={t('Will this device ring?')}
-          onPress={opens('/pager-check')}
+          onPress={opens('/pager-check?from=settings')}
         />
         <ListRow
           icon="shield"

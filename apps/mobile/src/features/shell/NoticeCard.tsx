@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
   useAnnouncement,
+  useLargeText,
   useReducedMotion,
   useTheme,
 } from '@/design';
@@ -52,6 +53,7 @@ function Picture({ notice }: Pick<Props, 'notice'>): ReactElement {
 
 export function NoticeCard({ notice, text: { title, body, href }, onGone }: Props): ReactElement {
   const { colors, shadow } = useTheme();
+  const large = useLargeText();
   const still = useReducedMotion();
   const [arrival] = useState(() => new Animated.Value(still ? 1 : 0));
   const [attended, setAttended] = useState(false);
@@ -96,9 +98,9 @@ export function NoticeCard({ notice, text: { title, body, href }, onGone }: Prop
         onBlur={() => setAttended(false)}
         style={styles.link}
       >
-        <Picture notice={notice} />
+        {!large && <Picture notice={notice} />}
         <View style={styles.words}>
-          <Text variant="action" numberOfLines={2}>
+          <Text variant="action" numberOfLines={large ? 3 : 2}>
             {title}
           </Text>
           <Text

@@ -15,9 +15,10 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
         />
       ) : (
         <EmptyState
+          mood="sorry"
           title={t('This address needs HTTPS')}
           message={t(
-            "A browser keeps keys and nudges only for an address that starts with https://, or for localhost. Ask the server's host for its HTTPS address.",
+            'A browser keeps keys and nudges only for an address that starts with https://, or for localhost. Ask the server’s host for its HTTPS address.',
           )}
         />
       )}
@@ -29,6 +30,7 @@ export function CannotOpenScreen({ onRetry }: { onRetry: () => void }): ReactEle
   return (
     <Screen title={t('Urgent Nudge')}>
       <EmptyState
+        mood="sorry"
         title={t('Your pager cannot open its storage')}
         message={t('The device may be full, or this may be a private window. Nobody can page you here until it opens.')}
         action={{ label: t('Try again'), onPress: onRetry }}
@@ -41,6 +43,7 @@ export function CrashedScreen({ onRetry }: { onRetry: () => void }): ReactElemen
   return (
     <Screen title={t('Urgent Nudge')}>
       <EmptyState
+        mood="sorry"
         title={t('This screen stopped working')}
         message={t('Nothing is lost, and urgent nudges still ring.')}
         action={{ label: t('Go to your circle'), onPress: onRetry }}
@@ -65,9 +68,10 @@ export function SuspendedScreen(): ReactElement {
       }
     >
       <EmptyState
+        mood="sorry"
         title={t('This account is suspended')}
         message={t(
-          "You cannot page anyone, send an SOS or be paged. Ask the server's host why. In an emergency, call your local emergency number.",
+          'You cannot page anyone, send an SOS or be paged. Ask the server’s host why. In an emergency, call your local emergency number.',
         )}
       />
       <Confirm

@@ -23,6 +23,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen title={t('Not found')}>
       <EmptyState
+        mood="sorry"
         title={t('Nobody lives at this address')}
         message={t('The link may be cut short or out of date.')}
         action={{ label: t('Go to your circle'), onPress: () => router.dismissTo('/') }}

@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '@nudge/protocol';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, type IconName, size, space, Text, Touchable, useTheme } from '@/design';
+import { Icon, type IconName, size, space, Text, Touchable, useLargeText, useTheme } from '@/design';
 import { useEngine, useEngineState, useNow } from '@/engine';
 import { formatClock, formatTimer, t } from '@/locale';
 import { incomingHeadline, incomingTone } from './incoming/status';
@@ -30,6 +30,7 @@ function Elapsed({ since }: { since: number }): ReactElement {
 }
 
 function Row({ tone, icon, title, detail, href, since }: RowProps): ReactElement {
+  const large = useLargeText();
   const { ground, pen } = statusLooks[tone];
   return (
     <Touchable
@@ -42,7 +43,7 @@ function Row({ tone, icon, title, detail, href, since }: RowProps): ReactElement
       style={{ backgroundColor: useTheme().colors[ground] }}
     >
       <View style={styles.row}>
-        <Icon name={icon} color={pen} />
+        {!large && <Icon name={icon} color={pen} />}
         <View style={styles.words}>
           <Text variant="action" color={pen} numberOfLines={2}>
             {title}
@@ -51,7 +52,7 @@ function Row({ tone, icon, title, detail, href, since }: RowProps): ReactElement
             {detail}
           </Text>
         </View>
-        {since !== undefined && <Elapsed since={since} />}
+        {since !== undefined && !large && <Elapsed since={since} />}
         <Icon name="forward" size={18} color={pen} />
       </View>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, type ColorRole, space, Text, useAnnouncement } from '@/design';
+import { Card, type ColorRole, space, Text, useAnnouncement, useLargeText } from '@/design';
 
 export type StatusTone = 'sos' | 'safe' | 'unknown';
 
@@ -23,12 +23,13 @@ interface Props {
 /** What matters most about an SOS, readable at a glance. */
 export function StatusCard({ tone, headline, detail, top, leading, children }: Props): ReactElement {
   const { ground, pen } = statusLooks[tone];
+  const large = useLargeText();
   useAnnouncement(headline);
   return (
     <Card tint={ground} style={styles.card} testID="sos-status">
       {top}
       <View style={styles.row}>
-        {leading}
+        {!large && leading}
         <View style={styles.words}>
           <View role="status" aria-live="polite">
             <Text variant="title" color={pen} heading={2}>

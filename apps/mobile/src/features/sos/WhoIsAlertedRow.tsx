@@ -1,4 +1,5 @@
 import type { Contact } from '@nudge/client';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/design';
 import { useEngineState } from '@/engine';
@@ -21,5 +22,12 @@ function describe(contacts: readonly Contact[]): string {
 export function WhoIsAlertedRow(): ReactElement {
   const contacts = useEngineState((state) => state.contacts);
   const icon = contacts.some((contact) => contact.inSos) ? 'people' : 'warning';
-  return <ListRow icon={icon} label={t('Who is alerted')} description={describe(contacts)} />;
+  return (
+    <ListRow
+      icon={icon}
+      label={t('Who is alerted')}
+      description={describe(contacts)}
+      onPress={() => router.push('/settings/emergency')}
+    />
+  );
 }

@@ -8,7 +8,7 @@ export function StatusLine({ nudge, name }: { nudge: NudgeView; name: string }):
   const iconSize = 16 * Math.min(1.5, useFontScale());
   const status = statusOf(nudge, name);
   if (!status) return null;
-  const calmColor = nudge.state === 'acknowledged' ? 'positive' : 'inkMuted';
+  const calmColor = nudge.state === 'acknowledged' && nudge.direction === 'sent' ? 'positive' : 'inkMuted';
   const color = nudge.state === 'failed' ? 'ink' : calmColor;
   return (
     <View style={styles.status}>

@@ -37,7 +37,7 @@ function Note({
         </Text>
       </View>
       {ticking !== undefined && (
-        <Text variant="label" color="inkMuted" aria-live="off">
+        <Text variant="label" color="inkMuted" aria-live="off" style={styles.ticking}>
           {ticking}
         </Text>
       )}
@@ -69,7 +69,7 @@ function RateLimited({ nudge, name, retryAt }: { nudge: NudgeView; name: string;
     >
       {wait <= 0 && <ResendButton nudge={nudge} label={t('Send as urgent')} />}
       <ResendButton nudge={nudge} label={t('Send as a normal nudge')} urgent={false} />
-      <CallContactButton contactId={nudge.contactId} variant="secondary" size="small" />
+      <CallContactButton contactId={nudge.contactId} variant="secondary" size="small" style={styles.wide} />
       <DiscardButton nudge={nudge} />
     </Note>
   );
@@ -100,7 +100,7 @@ export function Trouble({ nudge, name, connected }: Props): ReactElement | null 
   if (!nudge.unconfirmed) return null;
   return (
     <Note message={t('This has not reached {{name}} yet. No device has confirmed it.', { name })}>
-      <CallContactButton contactId={nudge.contactId} variant="primary" size="small" />
+      <CallContactButton contactId={nudge.contactId} variant="primary" size="small" style={styles.wide} />
     </Note>
   );
 }
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   heading: { flexDirection: 'row', gap: space.sm },
+  ticking: { marginStart: 20 + space.sm },
   wide: { flexGrow: 1 },
   words: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },

@@ -55,7 +55,7 @@ export function ThreadScreen({ contactId }: { contactId: string }): ReactElement
   }
 
   return (
-    <Screen title={name} hideHeader scroll={false} fullWidth testID="thread">
+    <Screen title={name} hideHeader scroll={false} width="full" testID="thread">
       <View {...noticesTouch} style={styles.fill}>
         <ThreadHeader contact={contact} name={name} />
         <OfflineLine />

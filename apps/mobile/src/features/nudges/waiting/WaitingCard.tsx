@@ -43,16 +43,14 @@ function Entry({
   const sent = nudge.direction === 'sent';
   return (
     <View testID="waiting-nudge" style={styles.entry}>
-      <View style={styles.line}>
-        {nudge.urgent && <Tag label={t('Urgent')} icon="bell-ring" tone="urgent" />}
-        <Text variant="caption" color="inkMuted">
-          {sent ? t('From you, {{age}}', { age }) : t('From {{name}}, {{age}}', { name, age })}
-        </Text>
-      </View>
+      {nudge.urgent && <Tag label={t('Urgent')} icon="bell-ring" tone="urgent" />}
       <Text userText={nudge.content.kind === 'text'} numberOfLines={sent ? 2 : undefined} style={styles.words}>
         {summaryOf(nudge)}
       </Text>
       <View style={styles.line}>
+        <Text variant="caption" color="inkMuted">
+          {sent ? t('From you, {{age}}', { age }) : t('From {{name}}, {{age}}', { name, age })}
+        </Text>
         <StatusLine nudge={nudge} name={name} />
         {canCancel(nudge) && <CancelButton nudge={nudge} />}
       </View>
@@ -99,7 +97,7 @@ export function WaitingCard({ group, now, answering, onAcknowledged, onAnswered 
 }
 
 const styles = StyleSheet.create({
-  entry: { alignItems: 'flex-start', gap: space.xs, padding: space.lg },
+  entry: { alignItems: 'flex-start', gap: space.sm, padding: space.lg },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, maxWidth: '100%' },
-  words: { overflow: 'hidden' },
+  words: { overflow: 'hidden', marginBottom: -space.xs },
 });

@@ -40,6 +40,7 @@ export function WaitingScreen(): ReactElement {
       {groups && shown.length === 0 && (
         <EmptyState
           mascot={mascot}
+          mood="closed"
           title={t('Nobody is waiting')}
           message={t('Nudges stay here, sent and received, until they are acknowledged.')}
         />

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button, Layer, ProgressRing, Screen, space, Text, ThemeScope, useAnnouncement } from '@/design';
+import { Button, Layer, ProgressRing, Screen, space, Text, ThemeScope, useAnnouncement, useWide } from '@/design';
 import { t } from '@/locale';
 import type { Hold } from './useHold';
 
 export function Countdown({ hold }: { hold: Hold }): ReactElement {
   const cancel = (): void => hold.setMode('idle');
+  const likelyKeyboard = useWide() && Platform.OS === 'web';
   const title = t('SOS starts in 3 seconds');
   useAnnouncement(title);
   return (
@@ -32,7 +33,7 @@ export function Countdown({ hold }: { hold: Hold }): ReactElement {
               {hold.secondsLeft}
             </Text>
           </ProgressRing>
-          {Platform.OS === 'web' && (
+          {likelyKeyboard && (
             <Text color="onSos" align="center">
               {t('The Escape key cancels it.')}
             </Text>

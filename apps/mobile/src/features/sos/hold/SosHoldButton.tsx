@@ -82,7 +82,7 @@ export function SosHoldButton({ large = false }: { large?: boolean }): ReactElem
         {holding ? t('Let go to cancel') : resting}
       </Text>
       {large && (
-        <Button label={t('Cannot hold?')} variant="quiet" size="small" onPress={() => setOfferingCountdown(true)} />
+        <Button label={t('Cannot hold?')} variant="secondary" size="small" onPress={() => setOfferingCountdown(true)} />
       )}
       <Confirm
         visible={offeringCountdown}

@@ -2,7 +2,7 @@ import type { IncomingSos } from '@nudge/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, space, toastError } from '@/design';
+import { Button, space, Text, toastError, useLargeText } from '@/design';
 import { useAction, useEngine } from '@/engine';
 import { t } from '@/locale';
 import { CallContactButton } from '../calling/CallContactButton';
@@ -24,6 +24,7 @@ export function Actions({ sos }: { sos: IncomingSos }): ReactElement {
     await engine.sos.dismiss(sos.id);
   }, toastError);
   const main = mainActionOf(sos);
+  const large = useLargeText();
   const contactId = sos.from.userId;
   return (
     <>
@@ -31,14 +32,13 @@ export function Actions({ sos }: { sos: IncomingSos }): ReactElement {
         {main !== 'call' && <CallContactButton contactId={contactId} size="small" style={styles.call} />}
         {sos.phase !== 'safe' && <EmergencyCallButton size="small" style={styles.call} />}
       </View>
+      {main === 'respond' && !large && (
+        <Text variant="label" strong align="center">
+          {t('Tell {{name}} that you will help:', { name: sos.from.displayName })}
+        </Text>
+      )}
       {main === 'respond' && (
-        <Button
-          label={t('Responding')}
-          icon="check"
-          variant="positive"
-          size="hero"
-          onPress={() => void respond.run()}
-        />
+        <Button label={t('Responding')} variant="positive" size="hero" onPress={() => void respond.run()} />
       )}
       {main === 'go' && sos.position && <OpenInMapsButton position={sos.position} size="hero" />}
       {main === 'call' && <CallContactButton contactId={contactId} variant="primary" size="hero" />}

@@ -28,6 +28,7 @@ function Missing(): ReactElement {
         <Banner
           title={t('This SOS is no longer here')}
           message={t('It ended, was replaced by a newer one, or is not shared with you.')}
+          action={{ label: t('Go to your circle'), onPress: () => router.dismissTo('/') }}
         />
       )}
     </Screen>

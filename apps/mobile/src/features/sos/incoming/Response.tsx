@@ -39,6 +39,7 @@ export function Response({ sos }: { sos: IncomingSos }): ReactElement {
             {ETA_MINUTES.map((minutes) => (
               <Chip
                 key={minutes}
+                fill
                 label={formatSpan(minutes * MINUTE)}
                 selected={sos.etaMinutes === minutes}
                 onPress={() => void giveEta.run(minutes)}
@@ -46,9 +47,10 @@ export function Response({ sos }: { sos: IncomingSos }): ReactElement {
             ))}
           </View>
           <Button
-            label={t("I can't help after all")}
+            label={t('I can’t help after all')}
             variant="quiet"
             size="small"
+            style={styles.withdraw}
             onPress={() => void withdraw.run()}
           />
         </Card>
@@ -60,5 +62,6 @@ export function Response({ sos }: { sos: IncomingSos }): ReactElement {
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  withdraw: { marginTop: -space.xs, marginBottom: -space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -2,7 +2,7 @@ import type { Ring } from '@nudge/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, radius, Screen, space, Text, ThemeScope, useAnnouncement, useTheme } from '@/design';
+import { Button, radius, Screen, space, Text, ThemeScope, useAnnouncement, useLargeText, useTheme } from '@/design';
 import { PersonAvatar, useAction, useEngine, useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { SosMessage } from './SosMessage';
@@ -11,6 +11,7 @@ import { incomingHeadline } from './status';
 export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
   const engine = useEngine();
   const { colors } = useTheme();
+  const large = useLargeText();
   const missedCheckIn = useEngineState(({ incomingSos }) =>
     incomingSos.some((sos) => sos.id === ring.id && sos.missedCheckIn),
   );
@@ -45,7 +46,7 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
           {t('SOS')}
         </Text>
       </View>
-      {ring.from && (
+      {ring.from && !large && (
         <View style={[styles.face, { backgroundColor: colors.onSos }]}>
           <PersonAvatar person={ring.from} size={132} />
         </View>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, ListRow, toastError } from '@/design';
+import { Button, ListRow, Tag, toastError } from '@/design';
 import { useAction, useIsInFront } from '@/engine';
 import { t } from '@/locale';
 import { reportError } from '@/platform/errors';
@@ -8,9 +8,9 @@ import type { LocationAccess } from '@/platform/location-contract';
 
 function describe(access: LocationAccess): string {
   return {
-    granted: t('On. Your people see where you are during an SOS.'),
+    granted: t('So that your people can find you.'),
     approximate: t('Approximate only, which can be kilometres out.'),
-    unasked: t('Off. Turn it on now, so that an SOS does not have to ask.'),
+    unasked: t('Off, so an SOS would have to ask first.'),
     denied: t('Blocked. An SOS goes out without your position.'),
     unsupported: t('Not available here. An SOS goes out without your position.'),
   }[access];
@@ -33,6 +33,7 @@ export function LocationAccessRow(): ReactElement {
       icon={access === 'granted' ? 'location' : 'location-off'}
       label={t('Location in an SOS')}
       description={access && describe(access)}
+      status={access === 'granted' && <Tag tone="positive" icon="check" label={t('On')} />}
       trailing={
         fixable && (
           <Button

@@ -4,14 +4,14 @@ import { Platform } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useTheme } from '@/design';
 import { t } from '@/locale';
-import { MAP_HEIGHT, type MapProps, spanOf } from './map-contract';
+import { type MapProps, spanOf } from './map-contract';
 
 const METRES_PER_DEGREE = 111_000;
 
 // Without a Google Maps key, mounting the view crashes Android.
 const usable = Platform.OS === 'ios' || Constants.expoConfig?.extra?.googleMaps === true;
 
-export function PositionMap({ position, faded }: MapProps): ReactElement | null {
+export function PositionMap({ position, faded, height }: MapProps): ReactElement | null {
   const { colors, scheme } = useTheme();
   const map = useRef<MapView>(null);
   const { latitude, longitude, accuracyM } = position;
@@ -24,7 +24,7 @@ export function PositionMap({ position, faded }: MapProps): ReactElement | null 
     <MapView
       ref={map}
       aria-label={t('Map')}
-      style={{ height: MAP_HEIGHT }}
+      style={{ height }}
       initialRegion={{ latitude, longitude, latitudeDelta: degrees, longitudeDelta: degrees }}
       userInterfaceStyle={scheme}
       scrollEnabled={false}

@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { ThemeScope } from '@/design';
 import { useEngineState } from '@/engine';
 import type { MapProps } from './map-contract';
 import type { TileMapProps } from './TileMap';
@@ -11,5 +12,11 @@ export function PositionMap(props: MapProps): ReactElement | null {
     // If the code cannot be fetched, the coordinates stand alone.
     if (tiles) import('./TileMap').then(setLoaded, () => {});
   }, [tiles]);
-  return tiles && loaded ? <loaded.TileMap {...props} url={tiles.url} attribution={tiles.attribution} /> : null;
+  if (!tiles || !loaded) return null;
+  // Tiles are light in every theme, so what is drawn on them does not follow it.
+  return (
+    <ThemeScope theme="mono">
+      <loaded.TileMap {...props} url={tiles.url} attribution={tiles.attribution} />
+    </ThemeScope>
+  );
 }

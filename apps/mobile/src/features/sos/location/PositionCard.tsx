@@ -9,14 +9,16 @@ import { PositionFacts } from './PositionFacts';
 interface Props {
   position: Position;
   live: boolean;
+  /** It has a column to itself. */
+  tall: boolean;
   children?: ReactNode;
 }
 
-export function PositionCard({ position, live, children }: Props): ReactElement {
+export function PositionCard({ position, live, tall, children }: Props): ReactElement {
   const now = useNow(5 * SECOND);
   return (
     <Card style={styles.card}>
-      <PositionMap position={position} faded={!live || isStale(position, now)} />
+      <PositionMap position={position} height={tall ? 360 : 220} faded={!live || isStale(position, now)} />
       <View style={styles.facts}>
         <PositionFacts position={position} live={live} />
         {children}

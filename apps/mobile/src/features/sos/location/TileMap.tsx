@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, radius, space, Text, useReducedMotion, useTheme } from '@/design';
 import { t } from '@/locale';
-import { MAP_HEIGHT, type MapProps, spanOf } from './map-contract';
+import { type MapProps, spanOf } from './map-contract';
 
 export interface TileMapProps extends MapProps {
   url: string;
@@ -12,7 +12,7 @@ export interface TileMapProps extends MapProps {
 }
 
 /** The web's map. It follows the position, and leaves scrolling to the page. */
-export function TileMap({ position, faded, url, attribution }: TileMapProps): ReactElement {
+export function TileMap({ position, faded, height, url, attribution }: TileMapProps): ReactElement {
   const { colors, shadow } = useTheme();
   const still = useReducedMotion();
   const element = useRef<HTMLDivElement>(null);
@@ -25,6 +25,7 @@ export function TileMap({ position, faded, url, attribution }: TileMapProps): Re
     const created = Leaflet.map(element.current, {
       attributionControl: false,
       zoomControl: false,
+      fadeAnimation: false,
       keyboard: false,
       scrollWheelZoom: false,
       dragging: !Leaflet.Browser.mobile,
@@ -60,7 +61,7 @@ export function TileMap({ position, faded, url, attribution }: TileMapProps): Re
 
   return (
     <View testID="sos-map">
-      <div ref={element} role="img" aria-label={t('Map')} dir="ltr" style={{ height: MAP_HEIGHT, zIndex: 0 }} />
+      <div ref={element} role="img" aria-label={t('Map')} dir="ltr" style={{ height, zIndex: 0 }} />
       <View style={styles.zoom}>
         <IconButton
           icon="plus"

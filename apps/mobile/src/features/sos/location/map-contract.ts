@@ -5,9 +5,8 @@ export interface MapProps {
   position: Position;
   /** The position is old or final, so its pin is grey. */
   faded: boolean;
+  height: number;
 }
-
-export const MAP_HEIGHT = 220;
 
 /** The metres across that a map first shows: a few streets, or all of a vague position. */
 export const spanOf = ({ accuracyM }: Position): number => Math.max(240, 3 * (accuracyM ?? 0));

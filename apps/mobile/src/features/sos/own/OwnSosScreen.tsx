@@ -40,7 +40,7 @@ export function OwnSosScreen({ sos, onResolve }: { sos: OwnSos; onResolve: () =>
       {resolve.error !== undefined && <Banner tone="error" title={t('Your SOS is still on')} message={resolve.error} />}
       <EmergencyCallButton size="small" style={styles.call} />
       <Button
-        label={t("I'm safe")}
+        label={t('I’m safe')}
         icon="shield-check"
         variant="positive"
         size="hero"

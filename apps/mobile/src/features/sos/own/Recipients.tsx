@@ -2,7 +2,7 @@ import type { OwnSos, SosRecipientView } from '@nudge/client';
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Section, size, space, Text, toastError } from '@/design';
+import { Button, Icon, Section, size, space, Text, toastError, useLargeText } from '@/design';
 import { PersonAvatar, useAction, useContact, useEngine, useEngineState, useNow } from '@/engine';
 import { formatTimer, t } from '@/locale';
 import { CallContactButton } from '../calling/CallContactButton';
@@ -10,11 +10,12 @@ import { recipientStatus } from './status';
 
 function RecipientRow({ recipient }: { recipient: SosRecipientView }): ReactElement | null {
   const contact = useContact(recipient.contactId);
+  const large = useLargeText();
   if (!contact) return null;
   const { words, icon, color, worthCalling } = recipientStatus(recipient);
   return (
     <View style={styles.row} testID="sos-recipient">
-      <PersonAvatar person={contact} emergency={recipient.tier === 'emergency'} />
+      {!large && <PersonAvatar person={contact} emergency={recipient.tier === 'emergency'} />}
       <View style={styles.words}>
         <Text userText strong align="start">
           {contact.displayName}
@@ -43,7 +44,9 @@ function Waiting({ sos, waiting }: { sos: OwnSos; waiting: SosRecipientView[] })
   const now = useNow(SECOND / 2);
   const alertEveryone = useAction(() => engine.sos.alertEveryone(), toastError);
   const title =
-    sos.nextAlertAt === null ? t('Not alerted') : t('Next, in {{time}}', { time: formatTimer(sos.nextAlertAt - now) });
+    sos.nextAlertAt === null
+      ? t('Not alerted')
+      : t('Alerted next, in {{time}}', { time: formatTimer(sos.nextAlertAt - now) });
   return (
     <Section plain title={title}>
       <Button

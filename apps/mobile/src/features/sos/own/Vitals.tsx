@@ -15,7 +15,7 @@ export function Vitals({ sos, now, cutOff }: { sos: OwnSos; now: number; cutOff:
       </Text>
       <View style={styles.location}>
         <Icon name={located ? 'location' : 'location-off'} size={18} color="onSos" />
-        <Text variant="label" color="onSos" strong>
+        <Text variant="label" color="onSos" strong style={styles.words}>
           {located ? t('Live location') : t('No live location')}
         </Text>
       </View>
@@ -25,5 +25,6 @@ export function Vitals({ sos, now, cutOff }: { sos: OwnSos; now: number; cutOff:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  location: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  location: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  words: { flexShrink: 1 },
 });
