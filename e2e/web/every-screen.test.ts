@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { axeViolations, openStage, phrase } from './harness/index.ts';
 import { expectState, received } from './harness/thread.ts';
 import { takeTour } from './tour/index.ts';
-import { keepsMoving, overflowing, untranslated } from './tour/inspect.ts';
+import { brokenWords, keepsMoving, overflowing, untranslated } from './tour/inspect.ts';
 
 const timeout = 10 * MINUTE;
 
@@ -53,13 +53,15 @@ test('right to left, every screen is mirrored and translated, and under reduced 
   expect(faults).toEqual([]);
 });
 
-test('with 200% text on a 320 px phone nothing overflows, and the main action is in reach', { timeout }, async () => {
+test('with 200% text on a 320 px phone nothing overflows, no word breaks, and the main action is in reach', {
+  timeout,
+}, async () => {
   const options = { viewport: { width: 320, height: 568 }, textScale: 2 };
-  const faults = await faultsOnTour(options, async ({ visitor: { page }, main }) => {
+  const faults = await faultsOnTour(options, async ({ visitor: { page }, main, typed }) => {
     expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe('32px');
     // It scrolls there, and fails if anything else would get the touch.
     await main.hover({ trial: true });
-    return overflowing(page);
+    return [...(await overflowing(page)), ...(await brokenWords(page, typed))];
   });
   expect(faults).toEqual([]);
 });

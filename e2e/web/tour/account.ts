@@ -12,7 +12,10 @@ export async function firstRun(tour: Tour): Promise<Counterpart> {
   await sam.field('Email address').fill(tour.typed(EMAIL));
   await tour.press('Continue');
   await tour.pose('welcome-code', sam.field('Code'));
-  await sam.field('Code').fill(stage.server.mail.codeFor(EMAIL));
+  const code = stage.server.mail.codeFor(EMAIL);
+  await sam.field('Code').fill(code === '123456' ? '654321' : '123456');
+  await tour.pose('welcome-wrong-code', sam.page.getByRole('alert').visible());
+  await sam.field('Code').fill(code);
   await sam.field('Your name').fill('Sam');
   await tour.pose('welcome-name', sam.button('Continue'));
   await tour.press('Continue');

@@ -8,6 +8,7 @@ import { gatherFamily } from './family.ts';
 import { ringing, thread } from './nudges.ts';
 import { checkIn, incomingSos, ownSos } from './sos.ts';
 import { type Look, Tour } from './tour.ts';
+import { troubles } from './troubles.ts';
 
 export type { Pose } from './tour.ts';
 
@@ -32,6 +33,7 @@ async function walk(tour: Tour): Promise<void> {
   await ownSos(tour, phone, family);
   await incomingSos(tour, family);
   await checkIn(tour);
+  await troubles(tour, phone, family);
   await obstacles(tour, phone);
 }
 

@@ -47,6 +47,26 @@ export function overflowing(page: Page): Promise<string[]> {
   });
 }
 
+/** The app's own words that break across two lines. Only the bundled face counts, since a system's own varies in width. */
+export function brokenWords(page: Page, typed: string[]): Promise<string[]> {
+  return page.evaluate((someonesOwn) => {
+    const found: string[] = [];
+    for (const element of document.querySelectorAll('body *')) {
+      const text = element.firstChild;
+      if (!(text instanceof Text) || !element.checkVisibility()) continue;
+      if (!getComputedStyle(element).fontFamily.includes('Nunito')) continue;
+      for (const { 0: word, index } of text.data.matchAll(/\p{L}+/gu)) {
+        const range = document.createRange();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lines.size > 1 && !someonesOwn.includes(word)) found.push(`word breaks: ${word}`);
+      }
+    }
+    return found;
+  }, typed.join(' '));
+}
+
 const TRANSLATED_OR_INSERTED = /\u202E.*?\u202C|\u2068.*?\u2069/g;
 /** Pager IDs, units and addresses read the same in every language. */
 const NOT_A_WORD = /\b[A-Z\d]{4}\b|\S*[@/]\S*/g;

@@ -29,12 +29,23 @@ export async function ownSos(tour: Tour, phone: Counterpart, { Maya }: Family): 
   await tour.escape();
 
   await sam.context.setGeolocation({ ...HARBOUR, accuracy: 12 });
-  await tour.press('SOS');
+  await tour.pose('sos-offline', sam.text('Your SOS is tried again'), {
+    once: true,
+    async enter() {
+      await sam.context.setOffline(true);
+      await tour.press('SOS');
+    },
+    leave: () => sam.context.setOffline(false),
+  });
   await sam.text('Your SOS reached').waitFor();
   await tour.pose('sos-active', sam.button("I'm safe"));
   await Maya.until(({ incomingSos }) => incomingSos.length > 0);
   await Maya.engine.sos.respond(Maya.engine.getState().incomingSos[0]?.id ?? '', { etaMinutes: 10 });
   await sam.text('Maya is responding').waitFor();
+  await sam
+    .button("I'm safe")
+    .and(sam.page.getByRole('button', { disabled: false }))
+    .waitFor();
   await tour.pose('sos-responded', sam.button("I'm safe"));
   await tour.press('Back');
   await tour.pose('sos-bar', sam.testId('sos-bar').getByRole('link'));
@@ -48,9 +59,10 @@ export async function ownSos(tour: Tour, phone: Counterpart, { Maya }: Family): 
 export async function incomingSos(tour: Tour, { Gran }: Family): Promise<void> {
   const { sam } = tour;
   const sosId = await Gran.engine.sos.start(tour.typed('I fell on the harbour steps and cannot get up.'));
-  Gran.location.report({ ...HARBOUR, accuracyM: 12, takenAt: Gran.engine.now() });
   await tour.pose('sos-ring', sam.button('Acknowledge'));
   await sam.button('Acknowledge').click();
+  await tour.pose('sos-no-position', sam.text('Location unavailable'));
+  Gran.location.report({ ...HARBOUR, accuracyM: 12, takenAt: Gran.engine.now() });
   await sam.testId('sos-map').waitFor();
   await tour.pose('sos-incoming', sam.button('Responding'));
   await tour.press('Responding');
@@ -64,7 +76,7 @@ export async function incomingSos(tour: Tour, { Gran }: Family): Promise<void> {
 export async function checkIn(tour: Tour): Promise<void> {
   const { sam, stage } = tour;
   await tour.press(phrase('Check-in timer'));
-  await tour.press('15 min');
+  await sam.role('switch', '15 min').press('Enter');
   await sam.field('Message').fill(tour.typed('Walking home along the canal'));
   await tour.pose('check-in', sam.button('Start timer'));
   await tour.press('Start timer');
@@ -76,4 +88,5 @@ export async function checkIn(tour: Tour): Promise<void> {
   await tour.pose('check-in-ring', answer);
   await answer.click();
   await answer.waitFor({ state: 'detached' });
+  await sam.testId('check-in-card').waitFor({ state: 'detached' });
 }

@@ -21,6 +21,8 @@ interface PoseOptions {
   isLive?: boolean;
   /** Leaves the cards that announce nudges in view. */
   withNotices?: boolean;
+  /** For a state that can be entered only once: it is seen in the first theme alone. */
+  once?: boolean;
   /** For a state that a change of theme cannot reach, such as being offline: it is entered once for each theme. */
   enter?: () => Promise<unknown>;
   leave?: () => Promise<unknown>;
@@ -56,8 +58,9 @@ export class Tour {
   }
 
   async pose(name: string, main: Locator, options: PoseOptions = {}): Promise<void> {
-    const { isLive = false, withNotices, enter, leave } = options;
-    for (const theme of this.phone ? this.#themes : (['sunrise'] as const)) {
+    const { isLive = false, withNotices, once, enter, leave } = options;
+    const inEveryTheme = this.phone && !once;
+    for (const theme of inEveryTheme ? this.#themes : (['sunrise'] as const)) {
       await this.#wear(theme);
       await enter?.();
       await main.waitFor();
@@ -66,7 +69,7 @@ export class Tour {
       await leave?.();
     }
     // The next pose starts in the theme that this one ended in.
-    if (this.phone) this.#themes.reverse();
+    if (inEveryTheme) this.#themes.reverse();
   }
 
   /** By keyboard, since a passing card may cover the button. */
