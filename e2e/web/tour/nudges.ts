@@ -38,7 +38,7 @@ export async function thread(tour: Tour, phone: Counterpart, { Maya }: Family): 
 
   await sam.role('switch', 'Urgent').click();
   await tour.press('Record voice');
-  await sam.text(/0:(0[2-9]|[1-5]\d)/).waitFor();
+  await sam.text(/(?<!\d)0:(0[2-9]|[1-5]\d)/).waitFor();
   await tour.pose('thread-recording', sam.button('Stop recording'), { isLive: true });
   await tour.press('Stop recording');
   await sam.button('Remove recording').waitFor();
