@@ -3,6 +3,7 @@ import { typedCode, typedDisplayName, typedEmail } from './account/schemas.ts';
 import { typedServerUrl } from './account/server-address.ts';
 import { parseInput } from './errors.ts';
 import { typedNudgeText } from './nudges/schemas.ts';
+import { typedSosMessage } from './sos/schemas.ts';
 
 test.each([
   [typedEmail, '  Maya.Cohen+pager@Example.ORG\u200b\n', 'maya.cohen+pager@example.org'],
@@ -28,6 +29,7 @@ test.each([
   [typedCode, '12345', /6 digits/],
   [typedDisplayName, ' \u200b ', /Enter the name/],
   [typedDisplayName, 'x'.repeat(41), /up to 40/],
+  [typedSosMessage, 'x'.repeat(201), /up to 200/],
   [typedServerUrl, 'javascript:alert(1)', /address such as/],
   [typedServerUrl, 'https://pager.example.org@evil.example', /address such as/],
 ])('faulty input %# gets its sentence', (schema, typed, sentence) => {

@@ -76,6 +76,7 @@ test('what is not a whole picture is refused with its cause', async () => {
   );
   await expect(prepare(half(flag().resize(960).jpeg().toBuffer()))).rejects.toThrow('damaged or incomplete');
   await expect(prepare(half(turnedHeic()))).rejects.toThrow('damaged or incomplete');
+  await expect(prepare(Buffer.alloc(100_000_001))).rejects.toThrow('over 100 MB');
   await expect(preparePhoto(tmpdir())).rejects.toThrow('is a folder');
   await expect(preparePhoto(join(tmpdir(), 'no-such-photo.jpg'))).rejects.toThrow('does not exist');
 });

@@ -43,6 +43,8 @@ test('another format and too large a picture are refused with the cause', async 
   const wide = Buffer.from(plain);
   wide.writeUInt16BE(321, 9);
   await expect(set(wide)).rejects.toThrow('320 pixels');
+  expect(await codeOf(set(Buffer.concat([plain, Buffer.alloc(100_003 - plain.length)])))).toBe('invalid_input');
+  await set(Buffer.concat([plain, Buffer.alloc(100_000 - plain.length)]));
 });
 
 test('a picture that is cut short anywhere is not a JPEG', () => {
