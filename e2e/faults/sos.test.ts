@@ -1,6 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@nudge/protocol';
 import { findLeaks, readFolder } from '@nudge/testkit';
 import { expect, test } from 'vitest';
+import { JPEG } from '../../apps/server/src/testing/full-account.ts';
 import { circle } from './scenes.ts';
 
 const seen = (device) => device.state.incomingSos[0];
@@ -13,6 +14,9 @@ test('a device that signs in during an SOS rings, and gets the text and the next
   const newPhone = await cleo.addDevice();
   expect(newPhone.alerts.queue).toMatchObject([{ subject: 'sos', text: 'By the river' }]);
   expect(seen(newPhone).position).toMatchObject({ latitude: 48.85 });
+  ana.location.moveTo({ latitude: 48.86, longitude: 2.35 });
+  await world.advance(15 * SECOND);
+  expect(seen(newPhone).position).toMatchObject({ latitude: 48.86 });
 });
 
 test('a late response and a late ping do not reopen a resolved SOS', async () => {
@@ -105,9 +109,18 @@ test('someone blocked during an SOS gets nothing more, and is not told that the 
   ana.location.moveTo({ latitude: 1, longitude: 1 });
   await ana.engine.sos.start('Help');
   await world.settle();
+  ana.alerts.enabled = false;
+  const nudgeId = await dev.send(ana, 'Where are you?');
   await ana.engine.circle.block(dev.userId);
-  await ana.engine.account.updateProfile({ displayName: 'Someone new' });
   await world.settle();
+  const heard = [];
+  dev.network.rewriteReplies((text) => heard.push(text) && text);
+  ana.alerts.enabled = true;
+  await ana.engine.nudges.acknowledge(nudgeId);
+  await ana.engine.account.updateProfile({ displayName: 'Someone new' });
+  await ana.engine.account.setAvatar(Buffer.from(JPEG, 'base64'));
+  await world.settle();
+  await dev.engine.sync();
   expect(dev.alerts.queue).toEqual([]);
   ana.location.moveTo({ latitude: 2, longitude: 2 });
   await world.advance(4 * MINUTE);
@@ -118,6 +131,8 @@ test('someone blocked during an SOS gets nothing more, and is not told that the 
   expect(seen(dev)).toMatchObject({ phase: 'ended', position: { latitude: 1 }, from: { displayName: 'Ana' } });
   expect(dev.alerts.rings).toHaveLength(1);
   expect(await dev.engine.circle.sendRequest(ana.pagerId)).toMatchObject({ state: 'outgoing' });
+  expect(heard.join()).toContain('outgoing');
+  expect(findLeaks({ heard: heard.join() }, ['Someone new', ana.me.avatarId, nudgeId, '"blocked"'])).toEqual([]);
 
   await ana.engine.circle.unblock(dev.userId);
   await world.settle();

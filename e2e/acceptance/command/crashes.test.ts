@@ -27,7 +27,7 @@ test('nudges sent while the server is killed and started again arrive exactly on
 });
 
 // These wait for the server's own timers, which no setting can move.
-test('an SOS and a check-in outlive a killed server, and each alerts once and on time', async () => {
+test('an SOS and a check-in outlive a server that is killed early and at the last moment, and each alerts once and on time', async () => {
   const host = await startHost();
   const [ana, cleo, dev] = await host.circle('Ana', 'Cleo', 'Dev');
   await ana.json('emergency', 'Cleo');
@@ -45,8 +45,16 @@ test('an SOS and a check-in outlive a killed server, and each alerts once and on
   await anasWatch.heard({ type: 'sos.alert', from: cleo.pagerId, message: 'Me too' });
   await anasWatch.heard({ type: 'sos.alert', from: dev.pagerId, message: 'Up a ladder', missedCheckIn: true });
 
+  // Killed again in the last second, so that the circle's turn comes while no server runs.
+  const circleDueAt = Date.parse(startedAt) + 60_000;
+  const clockPasses = (time) => expect.poll(Date.now, { timeout: 60_000 }).toBeGreaterThan(time);
+  await clockPasses(circleDueAt - 1000);
+  await host.server.stop('SIGKILL');
+  const alertedEarly = Date.now() < circleDueAt && devsWatch.values.some((value) => value.id === id);
+  expect(alertedEarly).toBe(false);
+  await clockPasses(circleDueAt);
+  await host.serve();
   await devsWatch.heard({ type: 'sos.alert', id, message: 'Help' });
-  expect(Date.now()).toBeGreaterThanOrEqual(Date.parse(startedAt) + 60_000);
   await ana.json('sos', 'safe');
   await Promise.all([cleosWatch, devsWatch].map((watch) => watch.heard({ type: 'sos.resolved', id })));
   expect(watches.map(({ values }) => values.filter(({ type }) => type === 'sos.alert').length)).toEqual([2, 1, 1]);
