@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, fromTimestamp, HOUR, MINUTE, SECOND, toTimestamp } from '@nudge/protocol';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addContact,
   circleOf,
@@ -16,7 +16,6 @@ import {
 
 const scene = await startScene();
 const { server } = scene;
-afterAll(() => server.close());
 
 const after = (ms) => ({ dueAt: toTimestamp(server.clock.now() + ms) });
 const dailyIn = (ms) => ({ daily: { time: toTimestamp(server.clock.now() + ms).slice(11, 16), zone: 'UTC' } });

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND, toTimestamp } from '@nudge/protocol';
 import { startTestServer } from '@nudge/testkit/server';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addContact,
   circleOf,
@@ -15,7 +15,6 @@ import {
 } from './testing/scene.ts';
 
 const { server } = await startScene();
-afterAll(() => server.close());
 
 test('emergency contacts are rung at once, the circle at 60 s, and both every 3 minutes until a response', async () => {
   const { ada, cam, dee } = await circleOf(server);

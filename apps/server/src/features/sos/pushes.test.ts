@@ -1,10 +1,9 @@
 import { FINAL_ROUND, MINUTE } from '@nudge/protocol';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { circleOf, pushesTo, resolveSos, sent, startScene, startSos, withPush } from './testing/scene.ts';
 
 const scene = await startScene();
 const { server } = scene;
-afterAll(() => server.close());
 
 const distinctPushesTo = (device, id) => [...new Set(pushesTo(scene, device, id))];
 

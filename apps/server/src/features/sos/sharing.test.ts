@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND } from '@nudge/protocol';
 import { connect, startTestServer } from '@nudge/testkit/server';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addContact,
   circleOf,
@@ -17,7 +17,6 @@ import {
 
 const scene = await startScene();
 const { server } = scene;
-afterAll(() => server.close());
 
 const locations = (socket) => socket.frames.filter((frame) => frame.op === 'location');
 const pingsOf = async (device) => (await device.call('sync', { cursor: device.cursor })).pings;

@@ -8,6 +8,7 @@ import {
   toTimestamp,
 } from '@nudge/protocol';
 import { connect, type RawDevice, startTestServer, type TestServer } from '@nudge/testkit/server';
+import { afterAll } from 'vitest';
 
 export type Pushed = PushPayload & { deviceId: string };
 
@@ -18,6 +19,7 @@ export interface Scene {
   deadTokens: Set<string>;
 }
 
+/** For all the tests of a file. */
 export async function startScene(): Promise<Scene> {
   const pushes: Pushed[] = [];
   const deadTokens = new Set<string>();
@@ -34,6 +36,7 @@ export async function startScene(): Promise<Scene> {
       },
     },
   });
+  afterAll(() => server.close());
   return { server, pushes, deadTokens };
 }
 
