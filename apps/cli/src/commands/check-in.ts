@@ -1,7 +1,7 @@
 import type { Engine } from '@nudge/client';
-import { PagerError } from '@nudge/protocol';
+import { DEFAULT_SOS_MESSAGE, PagerError } from '@nudge/protocol';
 import type { Command } from 'commander';
-import { DEFAULT_SOS_MESSAGE, type Device, warnIfOffline, withDevice } from '../device/open.ts';
+import { type Device, warnIfOffline, withDevice } from '../device/open.ts';
 import { submit } from '../device/submit.ts';
 import { readText } from '../input/text.ts';
 import { parseDuration, parseTimeOfDay } from '../input/time.ts';

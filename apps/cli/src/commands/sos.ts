@@ -1,15 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Engine, EngineState, IncomingSos } from '@nudge/client';
-import { MINUTE, PagerError, parseInput, SECOND, timings, typedSosMessage } from '@nudge/protocol';
+import { DEFAULT_SOS_MESSAGE, MINUTE, PagerError, parseInput, SECOND, timings, typedSosMessage } from '@nudge/protocol';
 import type { Command } from 'commander';
-import {
-  DEFAULT_SOS_MESSAGE,
-  type Device,
-  requireSignIn,
-  warnIfOffline,
-  withDevice,
-  withEngine,
-} from '../device/open.ts';
+import { type Device, requireSignIn, warnIfOffline, withDevice, withEngine } from '../device/open.ts';
 import { flushReceipts, STILL_QUEUED, submit } from '../device/submit.ts';
 import { waitFor } from '../device/wait.ts';
 import { readText } from '../input/text.ts';

@@ -6,8 +6,6 @@ import { messageOf, refused } from '../terminal/failure.ts';
 import { note } from '../terminal/output.ts';
 import { homeFolder } from './home.ts';
 
-export const DEFAULT_SOS_MESSAGE = 'I need help. Please call me or come to me.';
-
 /** A command alerts nobody by itself: a nudge counts as delivered only once it has been printed. */
 const noAlerts: Alerts = { canAlert: () => false, ring() {}, silence() {}, notify() {}, scheduleSosReminders() {} };
 const noLocation: Location = { start: async () => false, stop: async () => {} };

@@ -6,6 +6,9 @@ import { id, timestamp } from '../wire.ts';
 
 export const typedSosMessage = typedText(limits.sosMessage, 'An SOS message can have up to 200 characters.');
 
+/** For someone who has typed none and saved no preset. */
+export const DEFAULT_SOS_MESSAGE = 'I need help. Please call me or come to me.';
+
 export const position = z
   .object({
     latitude: z.number().min(-90).max(90),

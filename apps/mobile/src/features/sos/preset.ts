@@ -1,6 +1,7 @@
+import { DEFAULT_SOS_MESSAGE } from '@nudge/protocol';
 import { useEngineState } from '@/engine';
-import { t } from '@/locale';
+import { t as translateProtocolSentence } from '@/locale';
 
 export function useSosPreset(): string {
-  return useEngineState((state) => state.me?.sosPreset) || t('I need help. Please call me or come to me.');
+  return useEngineState((state) => state.me?.sosPreset) || translateProtocolSentence(DEFAULT_SOS_MESSAGE);
 }
