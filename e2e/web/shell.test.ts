@@ -3,7 +3,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setSuspended } from '@nudge/server';
 import { expect, onTestFinished, test } from 'vitest';
-import { axeViolations, evaluateUntouched, heard, notifications, openStage, WEB_BUILD } from './harness/index.ts';
+import {
+  axeViolations,
+  evaluateUntouched,
+  heard,
+  install,
+  notifications,
+  openStage,
+  WEB_BUILD,
+} from './harness/index.ts';
 
 const pathOf = ({ page }) => new URL(page.url()).pathname;
 
@@ -91,14 +99,20 @@ test('a second tab waits, takes over when asked, and hands back when it closes',
   await first.getByTestId('incoming-urgent').getByText('Which tab?').waitFor();
 });
 
-test('the app opens with the server gone, and sends what was written once it is back', async () => {
+test('the installed app opens in its own window with the server gone, and sends and rings once it is back', async () => {
+  const profileDir = await mkdtemp(join(tmpdir(), 'nudge-profile-'));
+  onTestFinished(() => rm(profileDir, { recursive: true, force: true, maxRetries: 5 }));
   const stage = await openStage();
-  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya')]);
+  const [sam, maya] = await Promise.all([stage.counterpart('Sam'), stage.signUp('Maya', { profileDir })]);
   await stage.connect(sam, maya);
   await maya.page.evaluate(() => navigator.serviceWorker.ready);
+  const app = await install(maya);
+  await maya.page.close();
 
   await stage.server.stop();
-  await maya.page.goto(`/thread/${sam.userId}`);
+  maya.page = await app.open();
+  await maya.openThread('Sam');
+  expect(await maya.page.evaluate(() => matchMedia('(display-mode: standalone)').matches)).toBe(true);
   await maya.field('Nudge').fill('Written in a tunnel');
   await maya.button('Send').click();
   await maya.text('Waiting for connection').waitFor();
@@ -110,6 +124,18 @@ test('the app opens with the server gone, and sends what was written once it is 
   await expect
     .poll(() => sam.engine.sync().then(() => sam.engine.nudges.thread(maya.userId)))
     .toMatchObject([{ content: { text: 'Written in a tunnel' } }]);
+
+  const startedAt = () => maya.page.evaluate(() => performance.timeOrigin);
+  const started = await startedAt();
+  await app.launch('/sos');
+  await maya.page.waitForURL('**/sos');
+  expect(await startedAt()).toBe(started);
+
+  await sam.nudge(maya, 'Wake up', { urgent: true });
+  await expect.poll(() => heard(maya.page)).toMatchObject({ audible: true, looping: true });
+  await sam.nudge(maya, 'And bring the keys');
+  await expect.poll(app.badge).toBe(1);
+  await app.uninstall();
 });
 
 test('a link survives sign-in, and signing out leaves nothing of it to the next person', async () => {

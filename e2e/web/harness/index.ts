@@ -1,6 +1,7 @@
 export { axeViolations } from './axe.ts';
 export type { Counterpart } from './counterpart.ts';
 export { openStage } from './in-test.ts';
+export { install } from './installed.ts';
 export { notifications } from './notifications.ts';
 export { evaluateUntouched, heard } from './speaker.ts';
 export { DESKTOP, PHONE, Stage, WEB_BUILD } from './stage.ts';

@@ -83,8 +83,10 @@ export class Stage {
   /** A new browser profile at phone size, signed out. */
   async visit({ path = '/', profileDir, ...options }: VisitOptions = {}): Promise<Visitor> {
     const settings = { baseURL: this.server.url, viewport: PHONE, locale: 'en-GB', ...options };
+    // An installed app's icons and menu entry go to these folders.
+    const env = { ...process.env, HOME: profileDir, XDG_DATA_HOME: profileDir, XDG_CONFIG_HOME: profileDir };
     const context = profileDir
-      ? await chromium.launchPersistentContext(profileDir, { ...this.#launch, ...settings })
+      ? await chromium.launchPersistentContext(profileDir, { ...this.#launch, ...settings, env })
       : await this.browser.newContext(settings);
     if (profileDir) this.#profilesOnDisk.push(context);
     await watchForProblems(context, this.#origins, (problem) => this.problems.push(problem));

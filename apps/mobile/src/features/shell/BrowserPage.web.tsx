@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useIsInFront } from '@/engine';
 import { closeAlerts } from '@/platform/browser/notifications';
 import { withRegistration } from '@/platform/browser/registration';
+import { useInstalledApp } from './useInstalledApp';
 import { usePageFocus } from './usePageFocus';
 import { usePageTitle } from './usePageTitle';
 
@@ -12,6 +13,7 @@ export function BrowserPage(): null {
   const inFront = useIsInFront();
   usePageTitle(path);
   usePageFocus(path);
+  useInstalledApp();
   useEffect(() => {
     if (!inFront) return;
     withRegistration((registration) => closeAlerts(registration, ({ href, ringing }) => href === path && !ringing));
