@@ -16,11 +16,13 @@ const shared: BuildOptions = { bundle: true, minify: true, target: 'es2022', tsc
 export async function addWorkers(output: string): Promise<void> {
   const worker = await bundleHashed(output, 'database-worker.ts', { format: 'esm', loader: { '.wasm': 'file' } });
   const opener = await bundleHashed(output, 'envelope-worker.ts', { format: 'esm' });
+  const heic = await bundleHashed(output, 'heic-worker.ts', { format: 'esm' });
   const worklet = await bundleHashed(output, 'microphone-worklet.ts', { format: 'esm' });
   const boot = await bundleHashed(output, 'boot.ts', {
     define: {
       DATABASE_WORKER_URL: JSON.stringify(worker),
       ENVELOPE_WORKER_URL: JSON.stringify(opener),
+      HEIC_WORKER_URL: JSON.stringify(heic),
       MICROPHONE_WORKLET_URL: JSON.stringify(worklet),
     },
   });

@@ -2,6 +2,7 @@
 
 declare const DATABASE_WORKER_URL: string;
 declare const ENVELOPE_WORKER_URL: string;
+declare const HEIC_WORKER_URL: string;
 declare const MICROPHONE_WORKLET_URL: string;
 
 const worker = new Worker(DATABASE_WORKER_URL, { type: 'module' });
@@ -14,6 +15,7 @@ failure.catch(() => {});
 Object.assign(globalThis, {
   databaseWorker: { worker, failure },
   envelopeWorkerUrl: ENVELOPE_WORKER_URL,
+  heicWorkerUrl: HEIC_WORKER_URL,
   microphoneWorkletUrl: MICROPHONE_WORKLET_URL,
 });
 

@@ -1,5 +1,6 @@
 import { t } from '@/locale';
 import { DeviceError } from '../device-error';
+import { decodeHeic } from './heic.web';
 
 const MOST_MEGABYTES = 100;
 const BROWSER_FORMATS = ['jpg', 'png', 'apng', 'gif', 'webp', 'avif', 'bmp'];
@@ -17,10 +18,9 @@ async function decodeOrExplain(file: Blob): Promise<ImageBitmap> {
   const type = await fileTypeFromBuffer(bytes);
   if (!type) throw new DeviceError(t('That file is not a photo. Choose a JPEG, PNG, HEIC, WebP or GIF.'));
   if (type.ext === 'heic') {
-    const { decodeHeic } = await import('./heic.web').catch(converterMissing);
-    const pixels = await decodeHeic(bytes);
+    const pixels = await decodeHeic(bytes).catch(converterMissing);
     if (!pixels) throw damaged();
-    return createImageBitmap(pixels);
+    return pixels;
   }
   if (BROWSER_FORMATS.includes(type.ext)) throw damaged();
   const format = type.ext.toUpperCase();

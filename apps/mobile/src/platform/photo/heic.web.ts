@@ -1,10 +1,14 @@
-import loadLibheif from 'libheif-js/libheif-wasm/libheif-bundle.mjs';
+declare global {
+  /** Set by web/boot.ts. */
+  var heicWorkerUrl: string;
+}
 
-/** Null for a damaged file. libheif applies the file's rotation. Its memory never shrinks, so each photo gets its own. */
-export async function decodeHeic(bytes: Uint8Array): Promise<ImageData | null> {
-  const { HeifDecoder } = await loadLibheif();
-  const images = new HeifDecoder().decode(bytes);
-  const image = images.find((candidate) => candidate.is_primary()) ?? images[0];
-  if (!image) return null;
-  return new Promise((resolve) => image.display(new ImageData(image.get_width(), image.get_height()), resolve));
+/** Null for a damaged file. libheif's memory never shrinks, so each photo gets a worker of its own. */
+export function decodeHeic(bytes: Uint8Array): Promise<ImageBitmap | null> {
+  const worker = new Worker(heicWorkerUrl, { type: 'module' });
+  return new Promise<ImageBitmap | null>((resolve, reject) => {
+    worker.onmessage = ({ data }): void => resolve(data);
+    worker.onerror = reject;
+    worker.postMessage(bytes);
+  }).finally(() => worker.terminate());
 }
