@@ -136,6 +136,7 @@ test('an urgent photo is only named while it rings, opens full size in the threa
   await expect.poll(async () => (await viewed.boundingBox())?.width).toBe(390);
   await sam.button('Zoom in').click();
   await expect.poll(async () => (await viewed.boundingBox())?.width).toBeGreaterThan(900);
+  await expect.poll(async () => (await viewed.boundingBox())?.x).toBeLessThan(-280);
   expect(await axeViolations(sam.page)).toEqual([]);
   await sam.page.keyboard.press('Escape');
   await viewed.waitFor({ state: 'detached' });

@@ -38,7 +38,7 @@ test('a voice nudge outlasts a reload, is sent as AAC-LC in MP4 with progress, a
   const asked = sam.page.waitForEvent('dialog');
   await sam.page.evaluate(() => void setTimeout(() => location.reload()));
   await (await asked).dismiss();
-  await sam.button('Stop recording').click();
+  await sam.page.keyboard.press('Enter');
   await sam.button('Remove recording').waitFor();
   await reloadOnceSaved(sam);
   await sam.button(/^Play voice nudge/).click();

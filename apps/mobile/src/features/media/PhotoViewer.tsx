@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Image, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Layer, space, useTheme } from '@/design';
-import { t } from '@/locale';
+import { direction, t } from '@/locale';
 
 interface Props {
   uri: string;
@@ -22,7 +22,20 @@ export function PhotoViewer({ uri, width, height, label, onClose }: Props): Reac
   const view = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [zoomed, setZoomed] = useState(false);
-  const scale = Math.min(view.width / width, view.height / height) * (zoomed ? ZOOM : 1);
+  const across = useRef<ScrollView>(null);
+  const down = useRef<ScrollView>(null);
+  const sides = [view.width / width, view.height / height];
+  const whole = Math.min(...sides);
+  // A panorama needs more than the usual zoom to fill the screen, or to show all of its pixels.
+  const scale = zoomed ? Math.max(whole * ZOOM, Math.min(1, Math.max(...sides))) : whole;
+
+  function showMiddle(): void {
+    const x = Math.max(0, (width * scale - view.width) / 2);
+    // A browser counts from the start of the line, which is on the right in some languages.
+    across.current?.scrollTo({ x: Platform.OS === 'web' && direction === 'rtl' ? -x : x, animated: false });
+    down.current?.scrollTo({ y: Math.max(0, (height * scale - view.height) / 2), animated: false });
+  }
+
   return (
     <Layer label={label} onRequestClose={onClose}>
       <StatusBar style="light" />
@@ -36,12 +49,13 @@ export function PhotoViewer({ uri, width, height, label, onClose }: Props): Reac
             onPress={() => setZoomed(!zoomed)}
           />
         </View>
-        <ScrollView maximumZoomScale={ZOOM} contentContainerStyle={styles.grow}>
-          <ScrollView horizontal {...focusable} contentContainerStyle={[styles.grow, styles.centre]}>
+        <ScrollView ref={down} maximumZoomScale={ZOOM} contentContainerStyle={styles.grow}>
+          <ScrollView ref={across} horizontal {...focusable} contentContainerStyle={[styles.grow, styles.centre]}>
             <Image
               accessible
               aria-label={label}
               source={{ uri }}
+              onLayout={showMiddle}
               style={{ width: Math.floor(width * scale), height: Math.floor(height * scale) }}
             />
           </ScrollView>

@@ -1,6 +1,6 @@
 import { limits, SECOND } from '@nudge/protocol';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, IconButton, radius, space, Text, useTheme } from '@/design';
 import { formatTimer, t } from '@/locale';
 import type { Recording } from '@/platform/voice';
@@ -23,6 +23,11 @@ export function RecordingPanel({ interrupted, onEnd }: Props): ReactElement {
   useEffect(() => {
     if (mustStop) interrupt();
   }, [mustStop]);
+  const stopButton = useRef<View>(null);
+  // The button that had the keyboard's focus is gone.
+  useEffect(() => {
+    if (phase === 'recording' && Platform.OS === 'web') stopButton.current?.focus();
+  }, [phase]);
   const words = { starting: t('Waiting for the microphone'), recording: t('Recording'), saving: t('Saving') };
 
   return (
@@ -48,6 +53,7 @@ export function RecordingPanel({ interrupted, onEnd }: Props): ReactElement {
           ))}
         </View>
         <IconButton
+          ref={stopButton}
           icon="stop"
           filled
           variant="urgent"

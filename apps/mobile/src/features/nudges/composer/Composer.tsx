@@ -65,6 +65,11 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
     if (isDesktop) input.current?.focus();
   }
 
+  function removeAttachment(): void {
+    change({ attachment: null });
+    if (isDesktop) input.current?.focus();
+  }
+
   const attachPasted = useEffectEvent(attachPhoto);
   // A photo would take the place of the recording.
   const takesPhotos = open !== 'recorder' && attachment?.kind !== 'voice';
@@ -101,9 +106,7 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
           <>
             {urgent && <RingForecast contact={contact} />}
             {preparing && <Preparing />}
-            {attachment && !preparing && (
-              <AttachmentPreview attachment={attachment} onRemove={() => change({ attachment: null })} />
-            )}
+            {attachment && !preparing && <AttachmentPreview attachment={attachment} onRemove={removeAttachment} />}
             <NudgeInput
               ref={input}
               label={t('Nudge')}
