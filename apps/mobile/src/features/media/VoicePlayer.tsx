@@ -1,7 +1,7 @@
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorRole, IconButton, ProgressRing, radius, space, Text, useAnnouncement, useTheme } from '@/design';
+import { type ColorRole, IconButton, radius, space, Text, useAnnouncement, useTheme } from '@/design';
 import { formatTimer, t } from '@/locale';
 import { usePlayback } from './usePlayback';
 
@@ -14,11 +14,27 @@ interface Props {
   uploaded?: number;
 }
 
-export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactElement {
+function Bar({ label, fraction, pen }: { label: string; fraction: number; pen: ColorRole }): ReactElement {
   const { colors } = useTheme();
+  const percent = Math.min(100, Math.round(100 * fraction));
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.bar}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: colors[pen] }]} />
+      <View style={[styles.played, { width: `${percent}%`, backgroundColor: colors[pen] }]} />
+    </View>
+  );
+}
+
+export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactElement {
   const { playing, positionMs, error, toggle } = usePlayback(load);
   useAnnouncement(error);
-  const percent = Math.min(100, Math.round((100 * positionMs) / Math.max(1, durationMs)));
   const length = formatTimer(Math.max(SECOND, Math.round(durationMs / SECOND) * SECOND));
   return (
     <View style={styles.player}>
@@ -30,17 +46,7 @@ export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactEl
           label={playing ? t('Pause') : t('Play voice nudge, {{length}}', { length })}
           onPress={toggle}
         />
-        <View
-          role="progressbar"
-          aria-label={t('Played')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.bar}
-        >
-          <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: colors[pen] }]} />
-          <View style={[styles.played, { width: `${percent}%`, backgroundColor: colors[pen] }]} />
-        </View>
+        <Bar label={t('Played')} fraction={positionMs / Math.max(1, durationMs)} pen={pen} />
         {/* A timer would otherwise be read out each second. */}
         <Text variant="label" tabular color={pen} aria-hidden>
           {positionMs > 0 ? formatTimer(positionMs) : length}
@@ -48,10 +54,10 @@ export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactEl
       </View>
       {uploaded !== undefined && (
         <View style={styles.uploading}>
-          <ProgressRing progress={uploaded} size={20} thickness={3} color={pen} track="scrim" label={t('Uploading')} />
           <Text variant="caption" strong color={pen} aria-hidden>
             {t('Uploading')}
           </Text>
+          <Bar label={t('Uploading')} fraction={uploaded} pen={pen} />
         </View>
       )}
       {error !== undefined && (
