@@ -8,6 +8,9 @@ export const isExpected = (error: unknown): boolean => isPagerError(error) || er
 /** A sentence for a PagerError, a DeviceError, an ErrorBody or anything else that was thrown. */
 export function errorMessage(error: unknown): string {
   if (error instanceof DeviceError) return error.message;
+  if (error instanceof Error && error.name === 'QuotaExceededError') {
+    return t('This device is out of space. Free some, then try again.');
+  }
   const body = isPagerError(error) ? error.body : error instanceof Error ? undefined : errorBody.safeParse(error).data;
   if (!body) return t('Something went wrong. Try again.');
   if (body.code === 'rate_limited' && body.retryAfterMs) {
