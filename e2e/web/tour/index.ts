@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Theme } from '@nudge/protocol';
+import type { Counterpart } from '../harness/counterpart.ts';
 import { Stage, type VisitOptions } from '../harness/stage.ts';
 import { startTileServer } from '../harness/tiles.ts';
 import { firstRun, obstacles, settings } from './account.ts';
@@ -10,20 +11,24 @@ import { checkIn, incomingSos, ownSos } from './sos.ts';
 import { type Look, Tour } from './tour.ts';
 import { troubles } from './troubles.ts';
 
-export type { Pose } from './tour.ts';
+export type { Pose, Tour } from './tour.ts';
 
 export interface TourOptions extends VisitOptions {
   themes?: readonly Theme[];
   /** The browser's text size, where 1 is its default. */
   textScale?: number;
+  databaseUrl?: string;
+  /** Adds to Sam's account once the family is in it. */
+  fill?(tour: Tour, phone: Counterpart): Promise<void>;
 }
 
 const MAP_CREDIT = 'Test tiles';
 const STOPPED_AT = join(import.meta.dirname, '../../output/failures/tour.png');
 
-async function walk(tour: Tour): Promise<void> {
+async function walk(tour: Tour, fill: TourOptions['fill']): Promise<void> {
   const phone = await firstRun(tour);
   const family = await gatherFamily(tour, phone);
+  await fill?.(tour, phone);
   await circle(tour, phone, family);
   await thread(tour, phone, family);
   await contactMenu(tour);
@@ -39,9 +44,10 @@ async function walk(tour: Tour): Promise<void> {
 
 /** Poses every screen and important state, through a real server and real engines, and calls `look` at each. */
 export async function takeTour(options: TourOptions, look: Look): Promise<void> {
-  const { themes = ['sunrise'], textScale = 1, ...visit } = options;
+  const { themes = ['sunrise'], textScale = 1, databaseUrl, fill, ...visit } = options;
   const tiles = await startTileServer();
   const stage = await Stage.open({
+    databaseUrl,
     allowedOrigins: [tiles.origin],
     env: { NUDGE_MAP_TILES_URL: `${tiles.origin}/{z}/{x}/{y}.svg`, NUDGE_MAP_ATTRIBUTION: MAP_CREDIT },
     browserArgs: [`--blink-settings=defaultFontSize=${16 * textScale}`],
@@ -50,7 +56,7 @@ export async function takeTour(options: TourOptions, look: Look): Promise<void> 
     const sam = await stage.visit(visit);
     const tour = new Tour(stage, sam, themes, look);
     tour.typed(MAP_CREDIT);
-    await walk(tour);
+    await walk(tour, fill);
   } catch (error) {
     await stage.visitors[0]?.page.screenshot({ path: STOPPED_AT });
     throw error;

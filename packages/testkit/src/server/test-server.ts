@@ -43,7 +43,7 @@ export interface TestServer {
   /** A new account with one device, whose cursor is up to date. */
   signUp(name: string, email?: string): Promise<RawDevice>;
   /** Another device of the same account. */
-  addDevice(of: RawDevice): Promise<RawDevice>;
+  addDevice(of: { email: string }): Promise<RawDevice>;
   /** Resolves when no call is under way, no job is due and every page has been written to its socket. */
   drain(): Promise<void>;
   /** Moves the clock, then drains. */
