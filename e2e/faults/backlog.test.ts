@@ -95,3 +95,30 @@ test('a backlog that comes over the socket and by a fetch is opened once', async
   await expectAllArrived(scene);
   expect(scene.work.ahead + scene.work.here).toBe(notes.length + 1);
 });
+
+/** Every page that Ben gets says that more follow. He sends no receipt, whose commit would show it all. */
+async function endlessPages() {
+  const scene = await pair();
+  const { ben } = scene;
+  ben.alerts.enabled = false;
+  ben.network.dropRequests('sync');
+  ben.network.rewriteReplies((json) => json.replace('"more":false', '"more":true'));
+  return scene;
+}
+
+test('the counts of a backlog wait a moment for its next page, and show without it', async () => {
+  const { world, ana, ben } = await endlessPages();
+  const { nudgesVersion } = ben.state;
+  await ana.send(ben, 'First');
+  expect(ben.contact(ana).missedCount).toBe(0);
+
+  await world.advance(SECOND / 2);
+  expect(ben.contact(ana).missedCount).toBe(1);
+  expect(ben.state.nudgesVersion).toBeGreaterThan(nudgesVersion);
+});
+
+test('a ring in a backlog does not wait for the next page', async () => {
+  const { ana, ben } = await endlessPages();
+  const id = await ana.send(ben, 'Call me', { urgent: true });
+  expect(ben.alerts.queue).toMatchObject([{ id }]);
+});

@@ -1,5 +1,6 @@
 import type { Engine } from './api.ts';
 import { Cache } from './cache/cache.ts';
+import { differsOnlyInCounts } from './cache/documents.ts';
 import type { Core } from './core.ts';
 import { accountApi } from './features/account/api.ts';
 import { presetHandlers } from './features/account/profile.ts';
@@ -75,10 +76,12 @@ function followStore(
       const { docs } = cache;
       const isWaitOver = docs.outbox !== shown.outbox && (link.status === 'offline' || outbox.isStalled('urgent'));
       const nudgesChanged = commit.nudgesChanged || docs.connections !== shown.connections || isWaitOver;
+      const canWait = commit.hasMore && differsOnlyInCounts(shown, docs);
       shown = docs;
       sos.follow();
       ringer.follow();
-      state.publish({ nudgesChanged });
+      if (canWait) state.publishSoon();
+      else state.publish({ nudgesChanged });
       outbox.pump();
       announcer.hear(commit);
     }),

@@ -16,12 +16,15 @@ export interface Change {
   now: number;
   journal: JournalEntry[];
   effects: Effect[];
+  /** It is one page of a backlog, and the next is on its way. */
+  hasMore?: boolean;
 }
 
 export interface Commit {
   /** False when another process on the same store made it. */
   own: boolean;
   nudgesChanged: boolean;
+  hasMore?: boolean;
   journal: JournalEntry[];
   effects: Effect[];
   /** Finds each nudge that the journal names. */
@@ -137,11 +140,12 @@ export class Cache {
     return done.result;
   }
 
-  #publish({ docs, nudges, journal, effects }: Change): void {
+  #publish({ docs, nudges, journal, effects, hasMore }: Change): void {
     this.docs = docs;
     this.#tell({
       own: true,
       nudgesChanged: nudges.changed.size > 0,
+      hasMore,
       journal,
       effects,
       nudge: (id) => nudges.get(id),

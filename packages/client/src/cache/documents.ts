@@ -67,6 +67,12 @@ export function without<T>(entries: Keyed<T>, drop: (value: T, key: string) => b
   return kept.length === all.length ? entries : Object.fromEntries(kept);
 }
 
+/** Nothing differs but what ordinary nudges change as they arrive. */
+export function differsOnlyInCounts(before: Documents, after: Documents): boolean {
+  const names = Object.keys(EMPTY) as (keyof Documents)[];
+  return names.every((name) => before[name] === after[name] || name === 'tallies' || name === 'cursor');
+}
+
 export async function loadDocuments(sql: Sql): Promise<Documents> {
   const loaded: Record<string, unknown> = { ...EMPTY };
   for (const name of Object.keys(KEYED)) loaded[name] = {};

@@ -16,6 +16,9 @@ import type { EngineState } from '../views.ts';
 import { keepEqual } from './keep-equal.ts';
 import type { Moment } from './moment.ts';
 
+/** Often enough to show progress, and seldom enough that drawing does not slow a backlog. */
+const BACKLOG_SHOWN_EVERY = 400;
+
 export interface Workers {
   outbox: Outbox;
   ringer: Ringer;
@@ -32,11 +35,13 @@ export class State {
   readonly #core: Core;
   readonly #workers: Workers;
   readonly #passing: Alarm;
+  readonly #soon: Alarm;
 
   constructor(core: Core, workers: Workers) {
     this.#core = core;
     this.#workers = workers;
     this.#passing = new Alarm(core.tasks);
+    this.#soon = new Alarm(core.tasks);
     this.current = this.#derive();
   }
 
@@ -47,11 +52,17 @@ export class State {
   publish({ nudgesChanged = false } = {}): void {
     const { ports, tasks } = this.#core;
     if (tasks.closed) return;
-    if (nudgesChanged) this.#nudgesVersion += 1;
+    if (nudgesChanged || this.#soon.isSet) this.#nudgesVersion += 1;
+    this.#soon.clear();
     const before = this.current;
     this.current = keepEqual(before, this.#derive());
     if (this.current.rings !== before.rings) tasks.guard(() => ports.alerts.ring(this.current.rings));
     if (this.current !== before) tasks.guard(() => this.changes.emit());
+  }
+
+  /** For nudges that may wait for those behind them. Any other change shows them too. */
+  publishSoon(): void {
+    if (!this.#soon.isSet) this.#soon.set(BACKLOG_SHOWN_EVERY, () => this.publish({ nudgesChanged: true }));
   }
 
   /** Has every view read again, which notes anew when it will next change. */

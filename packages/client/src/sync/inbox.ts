@@ -53,6 +53,7 @@ function applyPage(
 
     if (isSnapshot || page.cursor.seq > (held?.seq ?? 0)) docs.cursor = page.cursor;
     if (Math.abs(docs.clockOffset - time.offset) > OFFSET_TOLERANCE) docs.clockOffset = time.offset;
+    change.hasMore = page.more;
     return true;
   });
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, useTheme, useWide } from '@/design';
@@ -31,8 +31,6 @@ export function Frame(): ReactElement {
   const { colors } = useTheme();
   const wide = useWide();
   const signedIn = useEngineState((state) => state.session === 'signed_in');
-  // Before the first paint, so that the socket opens meanwhile.
-  useLayoutEffect(() => engine.connect(), [engine]);
   useEffect(() => startServices(engine), [engine]);
 
   return (

@@ -49,7 +49,7 @@ export function NoticeCards(): ReactElement {
     if (notice.type === 'signed_out' || isOnScreen(card, path)) return;
     setCards((shown) => withCard(shown, card));
   });
-  // Ready before the frame connects the engine.
+  // With the first drawing, since the engine is already connecting.
   useLayoutEffect(() => presentNoticesWith((notice) => present(notice)), []);
   useEffect(() => setCards((shown) => shown.filter((card) => !isOnScreen(card, path))), [path]);
   useEffect(() => {

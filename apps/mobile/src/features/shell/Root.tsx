@@ -19,7 +19,11 @@ function useOpening(): [Opening, retry: () => void] {
   useEffect(() => {
     if (opening !== 'opening') return;
     getEngine().then(
-      (engine) => setOpening({ engine }),
+      (engine) => {
+        setOpening({ engine });
+        // The socket opens while Home is drawn.
+        engine.connect();
+      },
       (error: unknown) => {
         reportError(error);
         setOpening('failed');
