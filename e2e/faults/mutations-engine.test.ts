@@ -85,6 +85,15 @@ test.each(rounds)('mutated pages, frames and replies never crash a device, and i
   await ana.engine.sos.resolve().catch(unlessRefused);
   await world.jump(MINUTE);
   await world.jump(5 * MINUTE);
+  expect(await ben.engine.sync()).toBe(true);
+
+  // A mutation that is still well formed, such as a snapshot without Ana, is the server's word and is rightly believed.
+  // Which reply meets which mutation varies from run to run, so the server tells the whole truth again.
+  const trim = (seq) => world.server.sql('update user_states set trimmed = $2 where user_id = $1', [ben.userId, seq]);
+  await trim(Number.MAX_SAFE_INTEGER);
+  expect(await ben.engine.sync()).toBe(true);
+  await trim(0);
+  await world.settle();
 
   await ana.send(ben, 'Still here');
   const id = await ben.send(ana, 'So am I');
