@@ -113,6 +113,8 @@ export interface NudgesApi {
   /** Received nudges that this device has neither alerted for nor shown, oldest first. */
   unalerted(): Promise<NudgeView[]>;
   get(nudgeId: string): Promise<NudgeView | null>;
+  /** Those whose id holds these characters, oldest first, with present contacts only. */
+  withIdPart(part: string): Promise<NudgeView[]>;
   /** Oldest first, in the server's order, with queued nudges last. With only a limit, the newest. */
   thread(contactId: string, range?: ThreadRange): Promise<NudgeView[]>;
   /** Open nudges by person, the person with the newest first. */

@@ -4,7 +4,7 @@ import { id as nudgeId } from '@nudge/protocol';
 import { type Command, InvalidArgumentError } from 'commander';
 import { type Device, warnIfOffline, withDevice } from '../device/open.ts';
 import { flushReceipts, reportPrinted, submit } from '../device/submit.ts';
-import { findById } from '../input/id.ts';
+import { findById, tidyId } from '../input/id.ts';
 import { findContact } from '../input/who.ts';
 import { asPrinted, nudgeJson, nudgeLine } from '../show/nudges.ts';
 import { messageOf, refused } from '../terminal/failure.ts';
@@ -21,8 +21,7 @@ function parseCount(typed: string): number {
 async function findNudge(engine: Engine, typed: string): Promise<NudgeView> {
   const exact = nudgeId.safeParse(typed).success && (await engine.nudges.get(typed));
   if (exact) return exact;
-  const threads = await Promise.all(engine.getState().contacts.map(({ userId }) => engine.nudges.thread(userId)));
-  return findById(typed, threads.flat(), 'nudge');
+  return findById(typed, await engine.nudges.withIdPart(tidyId(typed)), 'nudge');
 }
 
 export function addNudgeCommands(program: Command, output: Output): void {

@@ -39,6 +39,11 @@ export class NudgeReader {
     return this.select('where id in (select value from json_each(?))', [JSON.stringify(ids)]);
   }
 
+  /** It scans only the index of ids. */
+  withIdPart(part: string): Promise<StoredNudge[]> {
+    return this.select('where rowid in (select rowid from nudges where instr(id, ?)) order by position, rowid', [part]);
+  }
+
   async thread(contactId: string, { before, after, limit = -1 }: ThreadRange): Promise<StoredNudge[]> {
     const anchor = after ?? before;
     const beyond = `and (position, rowid) ${after ? '>' : '<'} (select position, rowid from nudges where id = ?)`;

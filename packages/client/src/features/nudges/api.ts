@@ -116,6 +116,8 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
     unalerted: async () =>
       (await views((nudges) => nudges.unalerted())).filter(({ contactId }) => contactOf(cache.docs, contactId)),
     get: async (nudgeId) => (await views((nudges) => nudges.byIds([nudgeId])))[0] ?? null,
+    withIdPart: async (part) =>
+      (await views((nudges) => nudges.withIdPart(part))).filter(({ contactId }) => contactOf(cache.docs, contactId)),
     thread: (contactId, range = {}) => views((nudges) => nudges.thread(contactId, range)),
     async waiting(options) {
       const contactIds = contactsOf(cache.docs).map(({ connection }) => connection.userId);
