@@ -74,7 +74,7 @@ test('a voice nudge outlasts a reload, is sent as AAC-LC in MP4 with progress, a
   expect(await axeViolations(sam.page)).toEqual([]);
 });
 
-test('a recording is kept when the limit, a ring or leaving ends it, and a blocked microphone is explained', async () => {
+test('a recording is kept when the limit, a ring, leaving or another tab ends it, and a blocked microphone is explained', async () => {
   const stage = await openStage();
   const { sam, maya } = await samAndMaya(stage);
   await takeClock(sam);
@@ -90,7 +90,15 @@ test('a recording is kept when the limit, a ring or leaving ends it, and a block
     await sam.goHome();
     await sam.openThread('Maya');
   }
-  for (const end of [() => passTime(stage, sam, limits.voiceMs), ringAndAcknowledge, leaveAndReturn]) {
+  async function useAnotherTab() {
+    const first = sam.page;
+    sam.page = await sam.context.newPage();
+    await sam.page.goto('/');
+    await sam.button('Use here').click();
+    await first.getByText('Open in another tab').waitFor();
+    await sam.openThread('Maya');
+  }
+  for (const end of [() => passTime(stage, sam, limits.voiceMs), ringAndAcknowledge, leaveAndReturn, useAnotherTab]) {
     await sam.button('Record voice').click();
     await sam.text(/0:(0[1-9]|[1-5]\d).? of/).waitFor();
     await end();

@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { PAGER_LOCK } from './browser/messages';
+import { reloadPreferences } from './preferences';
 import type { Obstacle } from './tab';
-import { reloadWithoutAsking } from './unsaved.web';
+import { reloadOnceSaved } from './unsaved.web';
 
 // One tab at a time can hold the database. A lock decides which.
 
@@ -29,6 +30,8 @@ export function takeOver(): void {
 
 /** Resolves once this tab is the pager. When another takes over, this one lets go and loads again to wait its turn. */
 export function claimTab(letGo: () => void): Promise<void> {
+  // The tab that lets go may still be saving a recording.
+  window.addEventListener('storage', reloadPreferences);
   return new Promise((claimed, failed) => {
     function request(options: LockOptions): void {
       let held = false;
@@ -45,7 +48,7 @@ export function claimTab(letGo: () => void): Promise<void> {
           if (options.signal?.aborted && !held) return;
           if (!held) return failed(error);
           letGo();
-          reloadWithoutAsking();
+          reloadOnceSaved();
         });
     }
 

@@ -75,7 +75,8 @@ export function useRecording(onEnd: (recording: Promise<Recording | null>) => vo
     };
   });
   useEffect(() => record(), []);
-  useEffect(() => (phase === 'recording' ? askBeforeLeaving() : undefined), [phase]);
+  const wrapUp = useEffectEvent(stop);
+  useEffect(() => (phase === 'recording' ? askBeforeLeaving(() => wrapUp()) : undefined), [phase]);
 
   return { phase, ...meter, stop, discard };
 }
