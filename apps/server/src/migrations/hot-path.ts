@@ -20,7 +20,8 @@ begin
   -- A lone event skips the grouping, whose set-up takes longer than the writes.
   if cardinality(user_ids) = 1 then
     update user_states set head = head + 1 where user_id = user_ids[1] returning array[head] into seqs;
-    if found then insert into events values (user_ids[1], seqs[1], at, subject_ids[1], types[1]); end if;
+    if not found then return '{null}'; end if;
+    insert into events values (user_ids[1], seqs[1], at, subject_ids[1], types[1]);
     return seqs;
   end if;
 

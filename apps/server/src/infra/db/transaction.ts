@@ -54,13 +54,15 @@ async function lockUsers(db: Queryable, { caller, lock = [] }: Scope): Promise<v
 async function appendEvents(db: Queryable, entries: Entry[], now: number): Promise<[string, number][]> {
   if (entries.length === 0) return [];
   const userIds = entries.map((entry) => entry.userId);
-  const [row] = await db.query<{ seqs: (number | null)[] | null }>(
-    'select to_json(log_events($1, $2, $3, $4)) as seqs',
-    [userIds, entries.map((entry) => entry.type), entries.map((entry) => entry.subjectId), new Date(now)],
-  );
+  const [row] = await db.query<{ seqs: (number | null)[] }>('select to_json(log_events($1, $2, $3, $4)) as seqs', [
+    userIds,
+    entries.map((entry) => entry.type),
+    entries.map((entry) => entry.subjectId),
+    new Date(now),
+  ]);
   const heads = new Map<string, number>();
   for (const [place, userId] of userIds.entries()) {
-    const seq = row?.seqs?.[place];
+    const seq = row?.seqs[place];
     if (seq) heads.set(userId, seq);
   }
   return [...heads];
