@@ -98,7 +98,8 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
     while (queue.length > 0) {
       const storing = store(takeBatch());
       // The pool writes a statement in a tick of its own, and this one follows it.
-      process.nextTick(finish);
+      await new Promise((resolve) => process.nextTick(resolve));
+      finish();
       finish = await storing;
     }
     isRunning = false;

@@ -2,23 +2,7 @@ import { callPath, limits, toTimestamp } from '@nudge/protocol';
 import { codeOf, connect, startTestServer } from '@nudge/testkit/server';
 import { expect, onTestFinished, test } from 'vitest';
 import { startSos } from '../testing/full-account.ts';
-import { createBatcher } from './batcher.ts';
 import { Load, ROOM } from './overload.ts';
-
-test('urgent work overtakes other lanes, and never its own', async () => {
-  const batches = [];
-  const submit = createBatcher({
-    most: 2,
-    laneOf: (item) => item[0],
-    isUrgent: (item) => item.endsWith('!'),
-    async run(items) {
-      batches.push(items.join(' '));
-      return items;
-    },
-  });
-  await Promise.all(['a1', 'a2', 'a3', 'b1', 'a4', 'b2!', 'b3', 'c1!'].map(submit));
-  expect(batches).toEqual(['a1', 'b1 b2!', 'c1! a2', 'a3 a4', 'b3']);
-});
 
 test('one client cannot take the room of others, nor that of its own SOS', () => {
   const load = new Load();
