@@ -29,7 +29,7 @@ export interface RunningServer {
   /** Where its metrics are, if the host asked for them. */
   metricsUrl: string | null;
   context: Context;
-  /** Resolves when no call is under way, no job is due and every page has been written to its socket. */
+  /** Resolves when no call is under way, no job is due and every page is written, or held by a busy node. */
   drain(): Promise<void>;
   /** Answers the calls that it has taken, then stops. */
   close(): Promise<void>;

@@ -44,7 +44,7 @@ export interface TestServer {
   signUp(name: string, email?: string): Promise<RawDevice>;
   /** Another device of the same account. */
   addDevice(of: { email: string }): Promise<RawDevice>;
-  /** Resolves when no call is under way, no job is due and every page has been written to its socket. */
+  /** Resolves when no call is under way, no job is due and every page is written, or held by a busy node. */
   drain(): Promise<void>;
   /** Moves the clock, then drains. */
   advance(ms: number): Promise<void>;

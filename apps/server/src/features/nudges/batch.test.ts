@@ -3,20 +3,10 @@ import { limits, SECOND, toTimestamp } from '@nudge/protocol';
 import { connect, startTestServer } from '@nudge/testkit/server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createDispatch } from '../../infra/dispatch.ts';
+import { recordPushes } from '../../testing/push-recorder.ts';
 
-const pushes = [];
-const server = await startTestServer({
-  overrides: {
-    pushGateway: {
-      register: async () => {},
-      close: async () => {},
-      async send(_userId, payload, { deviceId }) {
-        pushes.push({ deviceId, ...payload });
-        return 'accepted';
-      },
-    },
-  },
-});
+const { pushGateway, pushes } = recordPushes();
+const server = await startTestServer({ overrides: { pushGateway } });
 afterAll(() => server.close());
 const dispatch = createDispatch(server.context);
 

@@ -2,20 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, SECOND, timings, toTimestamp } from '@nudge/protocol';
 import { codeOf, connect, startTestServer } from '@nudge/testkit/server';
 import { afterAll, describe, expect, test } from 'vitest';
+import { recordPushes } from '../../testing/push-recorder.ts';
 
-const pushes = [];
-const server = await startTestServer({
-  overrides: {
-    pushGateway: {
-      register: async () => {},
-      close: async () => {},
-      async send(_userId, payload, { deviceId }) {
-        pushes.push({ deviceId, ...payload });
-        return 'accepted';
-      },
-    },
-  },
-});
+const { pushGateway, pushes } = recordPushes();
+const server = await startTestServer({ overrides: { pushGateway } });
 afterAll(() => server.close());
 
 async function pair() {

@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type CallInput,
-  type PushPayload,
-  type ReceivedSos,
-  type SentSos,
-  type Sos,
-  toTimestamp,
-} from '@nudge/protocol';
+import { type CallInput, type ReceivedSos, type SentSos, type Sos, toTimestamp } from '@nudge/protocol';
 import { connect, type RawDevice, startTestServer, type TestServer } from '@nudge/testkit/server';
 import { afterAll } from 'vitest';
-
-export type Pushed = PushPayload & { deviceId: string };
+import { type Pushed, recordPushes } from '../../../testing/push-recorder.ts';
 
 export interface Scene {
   server: TestServer;
@@ -21,21 +13,8 @@ export interface Scene {
 
 /** For all the tests of a file. */
 export async function startScene(): Promise<Scene> {
-  const pushes: Pushed[] = [];
-  const deadTokens = new Set<string>();
-  const server = await startTestServer({
-    overrides: {
-      pushGateway: {
-        register: async () => {},
-        close: async () => {},
-        async send(_userId, payload, { deviceId, address }) {
-          if (deadTokens.has(address.token)) return 'gone';
-          pushes.push({ deviceId, ...payload });
-          return 'accepted';
-        },
-      },
-    },
-  });
+  const { pushGateway, pushes, deadTokens } = recordPushes();
+  const server = await startTestServer({ overrides: { pushGateway } });
   afterAll(() => server.close());
   return { server, pushes, deadTokens };
 }
