@@ -9,7 +9,8 @@ interface LaunchQueue {
 /** The icon only brings the window forward, since a load would take the pager off the air. A shortcut opens its screen. */
 function openLaunchTarget({ targetURL = '/' }: { targetURL?: string }): void {
   const { pathname, search } = new URL(targetURL, location.href);
-  const href = pathname + search;
+  // The router would take a path that starts with two slashes for another site.
+  const href = pathname.replace(/^\/+/, '/') + search;
   if (href !== '/' && href !== location.pathname + location.search) router.navigate(href);
 }
 
