@@ -1,12 +1,14 @@
 import type { Contact } from '@nudge/client';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Mascot, radius, space, useTheme } from '@/design';
+import { Mascot, radius, space, useLargeText, useTheme } from '@/design';
 import { useEngine } from '@/engine';
 
 /** The contact's mascot knocks once for each nudge that arrives without ringing. */
 export function Knock({ contact: { userId, mascot } }: { contact: Contact }): ReactElement | null {
   const { colors, shadow } = useTheme();
+  // Large text makes Acknowledge as wide as the thread, and the mascot would stand on it.
+  const large = useLargeText();
   const engine = useEngine();
   const [nudgeId, setNudgeId] = useState<string>();
   useEffect(
@@ -18,7 +20,7 @@ export function Knock({ contact: { userId, mascot } }: { contact: Contact }): Re
       }),
     [engine, userId],
   );
-  if (!nudgeId) return null;
+  if (!nudgeId || large) return null;
   return (
     <View style={[styles.knock, { backgroundColor: colors.accentSoft, boxShadow: shadow }]}>
       <Mascot key={nudgeId} kind={mascot} size={72} pose="knock" onDone={() => setNudgeId(undefined)} />
