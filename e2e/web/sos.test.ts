@@ -138,6 +138,11 @@ test("the map uses the host's tiles, an old position is marked, and a removal ne
   await expect.poll(() => tiles.requests).toContain('/17/77398/65536.svg');
   expect(await axeViolations(cam.page)).toEqual([]);
 
+  await cam.button('Copy coordinates').click();
+  const toast = cam.text(/Coordinates copied|could not be copied/);
+  const [below, above] = await Promise.all([toast.boundingBox(), cam.testId('sos-status').boundingBox()]);
+  expect(below.y).toBeGreaterThan(above.y + above.height);
+
   await cam.page.evaluate(() => {
     window.open = (url) => {
       document.body.dataset.opened = url;

@@ -22,7 +22,7 @@ export { SwitchRow } from './components/SwitchRow';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { Touchable } from './components/Touchable';
-export { toast, toastError } from './components/toast';
+export { keepToasts, toast, toastError } from './components/toast';
 export { useAnnouncement } from './environment/announce';
 export { nativeDriver, useReducedMotion } from './environment/motion';
 export { fontStyle, useFontScale } from './environment/typography';

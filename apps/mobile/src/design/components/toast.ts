@@ -10,4 +10,9 @@ export function toast(message: string, kind: 'done' | 'error' = 'done'): void {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Props for a view that a browser's toasts must not cover. A phone's own appear at the edge of the screen. */
+export function keepToasts(where: 'below' | 'hidden'): object {
+  return Platform.OS === 'web' ? { dataSet: { toasts: where } } : {};
+}
+
 export const toastError = (message: string): void => toast(message, 'error');

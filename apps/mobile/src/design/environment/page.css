@@ -28,6 +28,15 @@ body {
   box-shadow: none;
 }
 
+/* See `keepToasts`. */
+body:has([data-toasts="below"]) [data-sonner-toaster][data-y-position] {
+  top: 60%;
+}
+
+body:has([data-toasts="hidden"]) [data-sonner-toaster] {
+  visibility: hidden;
+}
+
 ::-webkit-calendar-picker-indicator {
   font-size: 0.6em;
   opacity: 0.7;

@@ -1,6 +1,6 @@
 import { SECOND } from '@nudge/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { type ColorRole, IconButton, radius, space, Text, useAnnouncement, useTheme } from '@/design';
 import { formatTimer, t } from '@/locale';
 import { usePlayback } from './usePlayback';
@@ -38,7 +38,7 @@ export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactEl
   const length = formatTimer(Math.max(SECOND, Math.round(durationMs / SECOND) * SECOND));
   return (
     <View style={styles.player}>
-      <View style={styles.row}>
+      <View {...(Platform.OS === 'web' && { dir: 'ltr' })} style={styles.row}>
         <IconButton
           icon={playing ? 'pause' : 'play'}
           filled
@@ -71,7 +71,13 @@ export function VoicePlayer({ load, durationMs, pen, uploaded }: Props): ReactEl
 
 const styles = StyleSheet.create({
   player: { width: 228, maxWidth: '100%', flexShrink: 1, gap: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // Playback runs the way that its arrow points, in every language. A browser is told so by `dir`.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    ...(Platform.OS !== 'web' && { direction: 'ltr' }),
+  },
   uploading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bar: { flex: 1, height: 6, borderRadius: radius.pill, overflow: 'hidden' },
   track: { opacity: 0.25 },

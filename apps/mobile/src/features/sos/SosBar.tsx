@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '@nudge/protocol';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, type IconName, size, space, Text, Touchable, useLargeText, useTheme } from '@/design';
+import { Icon, type IconName, keepToasts, size, space, Text, Touchable, useLargeText, useTheme } from '@/design';
 import { useEngine, useEngineState, useNow } from '@/engine';
 import { formatClock, formatTimer, t } from '@/locale';
 import { incomingHeadline, incomingTone } from './incoming/status';
@@ -42,7 +42,7 @@ function Row({ tone, icon, title, detail, href, since }: RowProps): ReactElement
       onPress={() => router.navigate(href)}
       style={{ backgroundColor: useTheme().colors[ground] }}
     >
-      <View style={styles.row}>
+      <View {...keepToasts('below')} style={styles.row}>
         {!large && <Icon name={icon} color={pen} />}
         <View style={styles.words}>
           <Text variant="action" color={pen} numberOfLines={2}>

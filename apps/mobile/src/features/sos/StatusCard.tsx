@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, type ColorRole, space, Text, useAnnouncement, useLargeText } from '@/design';
+import { Card, type ColorRole, keepToasts, space, Text, useAnnouncement, useLargeText } from '@/design';
 
 export type StatusTone = 'sos' | 'safe' | 'unknown';
 
@@ -28,7 +28,7 @@ export function StatusCard({ tone, headline, detail, top, leading, children }: P
   return (
     <Card tint={ground} style={styles.card} testID="sos-status">
       {top}
-      <View style={styles.row}>
+      <View {...keepToasts('below')} style={styles.row}>
         {!large && leading}
         <View style={styles.words}>
           <View role="status" aria-live="polite">

@@ -2,7 +2,18 @@ import type { Ring } from '@nudge/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, radius, Screen, space, Text, ThemeScope, useAnnouncement, useLargeText, useTheme } from '@/design';
+import {
+  Button,
+  keepToasts,
+  radius,
+  Screen,
+  space,
+  Text,
+  ThemeScope,
+  useAnnouncement,
+  useLargeText,
+  useTheme,
+} from '@/design';
 import { PersonAvatar, useAction, useEngine, useEngineState } from '@/engine';
 import { t } from '@/locale';
 import { SosMessage } from './SosMessage';
@@ -51,7 +62,7 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
           <PersonAvatar person={ring.from} size={132} />
         </View>
       )}
-      <Text variant="display" color="onSos" align="center" heading={1}>
+      <Text {...keepToasts('hidden')} variant="display" color="onSos" align="center" heading={1}>
         {title}
       </Text>
       <SosMessage message={ring.text} centred />
