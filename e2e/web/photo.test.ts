@@ -145,3 +145,20 @@ test('an urgent photo is only named while it rings, opens full size in the threa
   await sam.goHome();
   await expect.poll(decrypted).toBe(0);
 });
+
+test('a draft goes with the thread when the other person deletes their account', async () => {
+  const stage = await openStage();
+  const { sam, maya } = await samAndMaya(stage);
+  const preferences = () => sam.page.evaluate(() => localStorage.getItem('preferences'));
+  await sam.openThread('Maya');
+  await sam.field('Nudge').fill('Half a thought');
+  await choose(sam, 'view.png', await drawHalves(sam.page, 'image/png', 300, 200));
+  await expect.poll(() => storedDrafts(sam)).toHaveLength(1);
+  expect(await preferences()).toContain(maya.userId);
+
+  await maya.engine.account.deleteAccount('DELETE');
+  await sam.text('This person is not in your circle').waitFor();
+  await sam.button('Photo to send').waitFor({ state: 'detached' });
+  await expect.poll(() => storedDrafts(sam)).toEqual([]);
+  expect(await preferences()).not.toContain(maya.userId);
+});

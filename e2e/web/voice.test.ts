@@ -93,10 +93,9 @@ test('a recording is kept when the limit, a ring, leaving or another tab ends it
   async function useAnotherTab() {
     const first = sam.page;
     sam.page = await sam.context.newPage();
-    await sam.page.goto('/');
+    await sam.page.goto(first.url());
     await sam.button('Use here').click();
     await first.getByText('Open in another tab').waitFor();
-    await sam.openThread('Maya');
   }
   for (const end of [() => passTime(stage, sam, limits.voiceMs), ringAndAcknowledge, leaveAndReturn, useAnotherTab]) {
     await sam.button('Record voice').click();

@@ -194,6 +194,8 @@ export interface EngineState {
   incomingRequests: readonly IncomingRequest[];
   outgoingRequests: readonly OutgoingRequest[];
   blocked: readonly BlockedPerson[];
+  /** All of those, and former contacts. Someone leaves it by deleting their account. */
+  knownIds: readonly string[];
   /** Open nudges, sent and received. */
   waitingCount: number;
   /** Changes whenever a thread or the waiting list may read differently. */

@@ -1,7 +1,9 @@
 import { type Engine, openEngine } from '@nudge/client';
 import { engineOptions } from '@/platform/device';
+import { dropAttachment } from '@/platform/drafts';
 import { reportError } from '@/platform/errors';
 import { follow } from '@/platform/follow';
+import { dropPreferencesAbout, peopleWithPreferences } from '@/platform/person-preferences';
 import { openPorts } from '@/platform/ports';
 import { keepPreferencesOf, reloadPreferences } from '@/platform/preferences';
 
@@ -13,6 +15,13 @@ export function onEngineOpened(companion: (engine: Engine) => void): void {
   companions.push(companion);
 }
 
+/** What was begun or noted for someone goes with their thread, also if that went while the app was closed. */
+function forgetAllBut(knownIds: readonly string[]): Promise<unknown> {
+  const gone = peopleWithPreferences().filter((userId) => !knownIds.includes(userId));
+  for (const userId of gone) dropPreferencesAbout(userId);
+  return Promise.all(gone.map(dropAttachment));
+}
+
 async function open(): Promise<Engine> {
   const engine = await openEngine(await openPorts(), engineOptions());
   reloadPreferences();
@@ -20,6 +29,11 @@ async function open(): Promise<Engine> {
     engine,
     ({ me }) => [me?.userId],
     async () => keepPreferencesOf(engine.getState().me?.userId ?? null),
+  );
+  follow(
+    engine,
+    ({ knownIds }) => [knownIds],
+    async () => forgetAllBut(engine.getState().knownIds),
   );
   for (const companion of companions) {
     try {

@@ -1,12 +1,13 @@
 import { decryptMedia, encryptMedia } from '@nudge/protocol';
 import { files } from './files';
+import { personKey } from './person-preferences';
 import type { Photo } from './photo';
 import { getPreference, setPreference } from './preferences';
 import { loadSodium } from './sodium';
 import type { Recording } from './voice';
 
-// What waits in each thread's composer. As in the cache, a photo or recording is written only encrypted, and signing
-// out wipes both the file and its key.
+// What waits in each thread's composer. As in the cache, a photo or recording is written only encrypted, and both the
+// file and its key go at sign-out, or when the other person deletes their account.
 
 export type Attachment = ({ kind: 'photo' } & Photo) | ({ kind: 'voice' } & Recording);
 
@@ -21,8 +22,8 @@ interface Kept {
   facts: ({ kind: 'photo' } & Omit<Photo, 'bytes'>) | ({ kind: 'voice' } & Omit<Recording, 'bytes'>);
 }
 
-export const draftTextKey = (contactId: string): string => `draft.${contactId}`;
-const keptKey = (contactId: string): string => `attachment.${contactId}`;
+export const draftTextKey = (contactId: string): string => personKey('draft', contactId);
+const keptKey = (contactId: string): string => personKey('attachment', contactId);
 const fileOf = (contactId: string): string => `draft-${contactId}`;
 
 function kept(contactId: string): Kept | null {

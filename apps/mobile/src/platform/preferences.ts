@@ -23,6 +23,8 @@ export function getPreference(key: string): string | null {
   return all()[key] ?? null;
 }
 
+export const preferenceKeys = (): string[] => Object.keys(all());
+
 export function setPreference(key: string, value: string | null): void {
   if (value === getPreference(key)) return;
   const { [key]: _old, ...others } = all();

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner, Button, ChoiceGroup, Sheet, Text, TextField } from '@/design';
 import { useAction, useEngine, useEngineState, usePreference } from '@/engine';
 import { t } from '@/locale';
+import { personKey } from '@/platform/person-preferences';
 import { BlockConfirm, type PersonSheetProps } from './confirmations';
 
 export function ReportSheet({ person, onClose }: PersonSheetProps): ReactElement {
@@ -10,7 +11,7 @@ export function ReportSheet({ person, onClose }: PersonSheetProps): ReactElement
   const offline = useEngineState((state) => state.link === 'offline');
   const [reason, setReason] = useState<ReportReason>();
   // Kept, since one stray tap closes a sheet.
-  const [note, setNote] = usePreference(`report-note.${person.userId}`);
+  const [note, setNote] = usePreference(personKey('report-note', person.userId));
   const [reported, setReported] = useState(false);
   const report = useAction(async (chosen: ReportReason) => {
     await circle.report(person.userId, chosen, note ?? '');

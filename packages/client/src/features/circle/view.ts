@@ -3,7 +3,10 @@ import type { Documents } from '../../cache/documents.ts';
 import type { BlockedPerson, Contact, EngineState, IncomingRequest, OutgoingRequest } from '../../views.ts';
 import { circleOf, personOf } from './circle.ts';
 
-type CircleView = Pick<EngineState, 'contacts' | 'incomingRequests' | 'outgoingRequests' | 'blocked' | 'waitingCount'>;
+type CircleView = Pick<
+  EngineState,
+  'contacts' | 'incomingRequests' | 'outgoingRequests' | 'blocked' | 'knownIds' | 'waitingCount'
+>;
 
 function favouritesThenNames(one: Contact, other: Contact): number {
   const byFavourite = Number(other.isFavourite) - Number(one.isFavourite);
@@ -39,6 +42,7 @@ export function circleView(docs: Documents, stillRinging: readonly (string | nul
     incomingRequests: incomingRequests.sort(newestFirst),
     outgoingRequests: outgoingRequests.sort(newestFirst),
     blocked,
+    knownIds: Object.keys(docs.connections),
     waitingCount,
   };
 }

@@ -12,7 +12,7 @@ import {
 import { askBeforeLeaving } from '@/platform/unsaved';
 
 export interface ExtrasState extends DraftExtras {
-  /** An attachment from before the app started is being read. */
+  /** An attachment that the device kept is being read. */
   restoring: boolean;
   /** Why the attachment could not be saved or read. */
   storageProblem: string | undefined;
@@ -22,19 +22,29 @@ export interface ExtrasState extends DraftExtras {
 export class Extras {
   state: ExtrasState = { urgent: false, attachment: null, restoring: false, storageProblem: undefined };
   readonly #contactId: string;
-  readonly #isSignedIn: () => boolean;
+  readonly #threadExists: () => boolean;
   readonly #listeners = new Set<() => void>();
   #turn = Promise.resolve();
   #stored: Attachment | null = null;
   #stopAsking: Cancel | undefined;
+  #writes = 0;
 
-  constructor(contactId: string, isSignedIn: () => boolean) {
+  constructor(contactId: string, threadExists: () => boolean) {
     this.#contactId = contactId;
-    this.#isSignedIn = isSignedIn;
-    if (!hasKeptAttachment(contactId)) return;
-    this.state.restoring = true;
-    this.#turn = this.#restore();
+    this.#threadExists = threadExists;
+    this.catchUp();
   }
+
+  /** Follows what happens elsewhere: the thread is erased, or a tab that let go saves its recording late. */
+  readonly catchUp = (): void => {
+    const { urgent, attachment, restoring } = this.state;
+    if (!this.#threadExists()) {
+      if (urgent || attachment) this.change({ urgent: false, attachment: null });
+    } else if (!attachment && !restoring && this.#writes === 0 && hasKeptAttachment(this.#contactId)) {
+      this.#set({ restoring: true });
+      this.#turn = this.#turn.then(() => this.#restore());
+    }
+  };
 
   readonly subscribe = (listener: () => void): Cancel => {
     this.#listeners.add(listener);
@@ -42,12 +52,18 @@ export class Extras {
   };
 
   change(changes: Partial<DraftExtras>): void {
+    this.#writes += 1;
     this.#set(changes);
     this.#turn = this.#turn
       .then(() => this.#store())
       .catch(() =>
         this.#set({ storageProblem: t('This could not be saved on the device, and is lost if the app closes.') }),
-      );
+      )
+      .finally(() => {
+        this.#writes -= 1;
+      });
+    // A sign-out or a deletion ends a recording, which then arrives here.
+    this.catchUp();
   }
 
   clearProblem(): void {
@@ -69,8 +85,8 @@ export class Extras {
       // One that was attached in the meantime is the newer.
       this.#set({ ...(!this.state.attachment && restored), restoring: false });
     } catch {
-      this.#set({ restoring: false, storageProblem: t('Your unsent photo or recording could not be opened again.') });
       await dropAttachment(this.#contactId).catch(() => {});
+      this.#set({ restoring: false, storageProblem: t('Your unsent photo or recording could not be opened again.') });
     }
   }
 
@@ -78,8 +94,7 @@ export class Extras {
     const { attachment, urgent } = this.state;
     if (attachment === this.#stored) return keepUrgency(this.#contactId, urgent);
     if (attachment) await keepAttachment(this.#contactId, attachment, urgent);
-    // A sign-out ends a recording, and has wiped the device by the time that it is saved.
-    if (!attachment || !this.#isSignedIn()) await dropAttachment(this.#contactId);
+    else await dropAttachment(this.#contactId);
     this.#stored = attachment;
     this.#set({});
   }

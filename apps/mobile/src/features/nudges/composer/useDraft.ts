@@ -1,8 +1,8 @@
 import type { Engine } from '@nudge/client';
 import { useSyncExternalStore } from 'react';
-import { useEngine, useMe, usePreference } from '@/engine';
+import { useEngine, usePreference } from '@/engine';
 import { type DraftExtras, draftTextKey } from '@/platform/drafts';
-import { getPreference } from '@/platform/preferences';
+import { getPreference, onPreferenceChange } from '@/platform/preferences';
 import { Extras, type ExtrasState } from './extras';
 
 export interface ComposerDraft extends ExtrasState {
@@ -16,10 +16,13 @@ export interface ComposerDraft extends ExtrasState {
 
 const extrasByThread = new Map<string, Extras>();
 
-function extrasOf(engine: Engine, deviceId: string, contactId: string): Extras {
-  const thread = `${deviceId} ${contactId}`;
-  const extras = extrasByThread.get(thread) ?? new Extras(contactId, () => engine.getState().me?.deviceId === deviceId);
-  extrasByThread.set(thread, extras);
+function extrasOf(engine: Engine, contactId: string): Extras {
+  const known = extrasByThread.get(contactId);
+  if (known) return known;
+  const extras = new Extras(contactId, () => engine.getState().knownIds.includes(contactId));
+  engine.subscribe(extras.catchUp);
+  onPreferenceChange(extras.catchUp);
+  extrasByThread.set(contactId, extras);
   return extras;
 }
 
@@ -27,7 +30,7 @@ function extrasOf(engine: Engine, deviceId: string, contactId: string): Extras {
 export function useDraft(contactId: string): ComposerDraft {
   const textKey = draftTextKey(contactId);
   const [storedText, storeText] = usePreference(textKey);
-  const extras = extrasOf(useEngine(), useMe().deviceId, contactId);
+  const extras = extrasOf(useEngine(), contactId);
   const state = useSyncExternalStore(extras.subscribe, () => extras.state);
   const text = storedText ?? '';
   const setText = (next: string): void => storeText(next || null);
