@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Urgent Nudge',
   slug: 'urgent-nudge',
   scheme: SCHEME,
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icons/sunrise.png',
   userInterfaceStyle: 'automatic',
   ios: {
