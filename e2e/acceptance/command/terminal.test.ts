@@ -21,8 +21,12 @@ test.runIf(process.platform === 'linux')('at a terminal, login asks its question
   ben.pagerId = (await ben.json('whoami')).pagerId;
   await ana.connect(ben);
   const [watch, piped] = [ben.start(['watch'], { terminal: true }), await ben.watch()];
+  await watch.until(() => watch.stdout.includes('Watching as'));
   const { id } = await ana.json('send', 'Ben', 'Call me', '--urgent');
   await watch.until(() => watch.stdout.includes('URGENT from Ana: Call me') && bells(watch.stdout) >= 3);
+  await piped.heard({ id });
+  const late = ben.start(['watch'], { terminal: true });
+  await late.until(() => late.stdout.includes('URGENT from Ana: Call me'));
 
   await ben.json('ack', id);
   await watch.until(() => watch.stdout.includes('(acknowledged)'));

@@ -10,8 +10,11 @@ import { Printer } from '../watch/printer.ts';
 import { startRinger } from '../watch/ringer.ts';
 
 /** What the person has not been shown, whichever command stored it and however long ago. */
-async function backlogOf(engine: Engine): Promise<Happening[]> {
-  const nudges = await engine.nudges.unalerted();
+async function backlogOf(engine: Engine, output: Output): Promise<Happening[]> {
+  // A script gets each nudge once. A person is told again what the bell is ringing for.
+  const ringing = engine.getState().rings.filter(({ subject }) => output.isForPerson && subject === 'nudge');
+  const again = await Promise.all(ringing.map(({ id }) => engine.nudges.get(id)));
+  const nudges = [...(await engine.nudges.unalerted()), ...again.filter((nudge) => nudge !== null)];
   const active = engine.getState().incomingSos.filter((sos) => sos.phase === 'active');
   return [
     ...nudges.map((nudge) => ({ type: 'nudge.received' as const, nudge })),
@@ -45,7 +48,7 @@ async function watch(engine: Engine, output: Output): Promise<void> {
   const online = await engine.sync();
   const me = requireSignIn(engine);
   await output.show({ type: 'ready', ...personJson(me), online }, `Watching as ${nameAndId(me)}. Ctrl-C stops.`);
-  const backlog = await backlogOf(engine);
+  const backlog = await backlogOf(engine, output);
   const sosIds = backlog.flatMap((happening) => (happening.type === 'sos.alert' ? happening.sos.id : []));
   pending = [...backlog, ...pending.filter((heard) => heard.type !== 'sos.alert' || !sosIds.includes(heard.sos.id))];
 

@@ -26,6 +26,10 @@ export class Output {
     this.wantsJson = wantsJson;
   }
 
+  get isForPerson(): boolean {
+    return !this.wantsJson() && process.stdout.isTTY;
+  }
+
   /** A command's work and exit code are the same whether or not anyone reads this. */
   async print(json: unknown, lines: Lines): Promise<void> {
     await this.show(json, lines).catch((error: unknown) => {
