@@ -52,3 +52,25 @@ test('someone who is left out during one SOS is not carried over into the next',
   expect(cleo.alerts.rings).toHaveLength(1);
   expect(dev.alerts.rings).toMatchObject([{ text: 'Second' }]);
 });
+
+test.each([
+  ['is over', true, 'ended'],
+  ['still runs', false, 'active'],
+])('a device that slept through a parting catches up with an SOS that %s', async (_, isOver, phase) => {
+  const { world, ana, cleo } = await circle();
+  const tablet = await cleo.addDevice();
+  const id = await ana.engine.sos.start('Help');
+  await world.settle();
+  tablet.network.goOffline();
+  await cleo.engine.circle.remove(ana.userId);
+  await world.settle();
+  if (isOver) await ana.engine.sos.resolve();
+  await world.settle();
+  await world.connect(ana, cleo);
+  await world.advance(MINUTE);
+  tablet.network.goOnline();
+  await world.settle();
+
+  expect(tablet.state.incomingSos).toMatchObject([{ id, phase }]);
+  expect(tablet.alerts.queue).toHaveLength(isOver ? 0 : 1);
+});

@@ -40,7 +40,10 @@ export type SosUpdate = z.infer<typeof sosUpdate>;
 const shared = {
   id,
   senderId: id,
-  /** `replaced`: the sender started a new SOS, which carries on from this one. It never means safe. */
+  /**
+   * `replaced` never means safe. The sender started a new SOS, which carries on from this one, or this one ended for
+   * the reader when the two parted.
+   */
   state: z.enum(['active', 'resolved', 'replaced']),
   startedAt: timestamp,
   endedAt: timestamp.nullable(),

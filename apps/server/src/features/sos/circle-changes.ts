@@ -36,6 +36,17 @@ export async function stopSharing(tx: Transaction, userId: string, otherIds: str
   await replan(tx, [userId, ...otherIds]);
 }
 
+/** A device that was away for as long as the two were apart never saw them part, and still follows what it did then. */
+export async function resumeSharing(tx: Transaction, userId: string, otherId: string): Promise<void> {
+  const ended = await tx.query<{ sos_id: string; user_id: string }>(
+    `select sos_id, user_id from sos_recipients join sos_events on id = sos_id
+     where not shared and (sender_id = $1 and user_id = $2 or sender_id = $2 and user_id = $1)`,
+    [userId, otherId],
+  );
+  for (const { user_id, sos_id } of ended) tx.emit(user_id, 'sos.changed', sos_id);
+  await replan(tx, [userId, otherId]);
+}
+
 /** Whether this user can be reached may have changed. Their contacts must be locked. */
 export async function announceReach(tx: Transaction, userId: string): Promise<void> {
   const concerned = await tx.query<{ id: string; sender_id: string }>(

@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature.ts';
-import { announceReach, ownSosIds, replan, stopSharing } from './circle-changes.ts';
+import { announceReach, ownSosIds, replan, resumeSharing, stopSharing } from './circle-changes.ts';
 import { confirm, respond } from './recipient-calls.ts';
 import { alertEveryone, resolve, start, update } from './sender-calls.ts';
 import { sosJobs } from './timers.ts';
@@ -24,7 +24,7 @@ export const sos: Feature = {
   snapshot: sosSnapshot,
   pings: readPings,
   jobs: sosJobs,
-  onConnected: (tx, userId, otherId) => replan(tx, [userId, otherId]),
+  onConnected: resumeSharing,
   onEntryChanged: (tx, userId) => replan(tx, [userId]),
   onConnectionsEnded: stopSharing,
   onDevicesChanged: announceReach,

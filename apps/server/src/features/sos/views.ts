@@ -45,8 +45,18 @@ const AS_RECIPIENT = `
   ) as sos
   from sos_recipients r join sos_events s on s.id = r.sos_id where r.sos_id = any($1) and r.user_id = $2 and r.shared`;
 
+// Says only that it is over for this person, whatever became of it after the two parted.
+const AS_FORMER_RECIPIENT = `
+  select json_build_object('role', 'recipient', 'id', s.id, 'senderId', s.sender_id, 'state', 'replaced',
+    'startedAt', ${iso('s.started_at')}, 'endedAt', null, 'checkInId', null, 'safe', null, 'update', null,
+    'round', r.round, 'rungAt', ${iso('r.rung_at')}, 'silencedRound', r.round, 'responding', false, 'responders', '[]'::json
+  ) as sos
+  from sos_recipients r join sos_events s on s.id = r.sos_id
+  where r.sos_id = any($1) and r.user_id = $2 and not r.shared
+    and exists (select from connections where owner_id = s.sender_id and other_id = $2 and state = 'accepted')`;
+
 export const readSosEvents: EventReader = async ({ db, viewer }, sosIds) => {
-  const rows = await db.query<{ sos: Sos }>(`${AS_RECIPIENT} union all ${AS_SENDER}`, [
+  const rows = await db.query<{ sos: Sos }>(`${AS_RECIPIENT} union all ${AS_FORMER_RECIPIENT} union all ${AS_SENDER}`, [
     sosIds,
     viewer.userId,
     viewer.deviceId,
