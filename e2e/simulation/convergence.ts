@@ -27,9 +27,7 @@ async function heal(scene: Scene): Promise<void> {
     device.network.heal();
     if (!device.isRunning) await device.start();
   }
-  await world.jump(5 * MINUTE);
-  // A jump times out whatever starts inside it, so the last seconds pass timer by timer.
-  await world.advance(11 * SECOND);
+  await world.jump(5 * MINUTE + 11 * SECOND);
 }
 
 async function checkNudges(scene: Scene, invariants: Invariants, device: Device, rows: NudgeRow[]): Promise<void> {

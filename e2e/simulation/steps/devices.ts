@@ -112,7 +112,7 @@ export const failing: Weighted = [
         3 * MINUTE,
         dice.chance(80) ? 2 * MINUTE : HOUR,
       ]);
-      await world.jump(ms);
+      await world.skip(ms);
       return `waits ${ms / SECOND} s`;
     },
   ],

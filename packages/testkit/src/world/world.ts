@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { SECOND } from '@nudge/protocol';
 import type { FakeClock } from '../fakes/clock.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from '../server/index.ts';
 import { Activity } from './activity.ts';
@@ -9,6 +10,7 @@ import { type Evidence, readFolder } from './leaks.ts';
 import { PushService } from './push-service.ts';
 
 const MOST_SETTLING_ROUNDS = 200;
+const TIME_TO_RECONNECT = 11 * SECOND;
 
 /** One real server and any number of real engines, on one clock that moves only when a test moves it. */
 export class World implements Surroundings {
@@ -93,8 +95,17 @@ export class World implements Surroundings {
     } while (this.clock.now() < end || this.clock.nextDueAt() === end);
   }
 
-  /** Moves the clock in one step and then settles: quick for days, but timers on the way do not see each other. */
+  /** Quick for days: one `skip`, and the last seconds timer by timer, so that every device that can is connected. */
   async jump(ms: number): Promise<void> {
+    await this.skip(Math.max(0, ms - TIME_TO_RECONNECT));
+    await this.advance(Math.min(ms, TIME_TO_RECONNECT));
+  }
+
+  /**
+   * Moves the clock in one step and then settles. Whatever starts on the way times out, so a device may be left waiting
+   * to reconnect, and may or may not have heard of what the server's timers did.
+   */
+  async skip(ms: number): Promise<void> {
     await this.settle();
     this.clock.advance(ms);
     await this.settle();
