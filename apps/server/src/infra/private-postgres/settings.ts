@@ -24,6 +24,10 @@ export function settingArguments(overrides: Settings = {}): string[] {
     // Small, so that under load data reaches the disk steadily. Left to the kernel, half a minute of it goes at once,
     // and every commit waits behind that.
     max_wal_size: '128MB',
+    // Making a log file anew holds up a commit, so none is given back.
+    min_wal_size: '128MB',
+    // Commits also wait while a checkpoint flushes what tables grew by during it, so it is kept short.
+    checkpoint_completion_target: 0.3,
     checkpoint_warning: 0,
     jit: 'off',
     max_parallel_workers_per_gather: 0,
