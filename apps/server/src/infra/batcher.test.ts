@@ -2,19 +2,19 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createBatcher } from './batcher.ts';
 
-test('urgent work overtakes other lanes, and never its own', async () => {
+test('a higher rank overtakes other lanes, and never its own', async () => {
   const batches = [];
   const submit = createBatcher({
     most: 2,
     laneOf: (item) => item[0],
-    isUrgent: (item) => item.endsWith('!'),
+    rankOf: (item) => item.split('!').length - 1,
     async run(items) {
       batches.push(items.join(' '));
       return items;
     },
   });
-  await Promise.all(['a1', 'a2', 'a3', 'b1', 'a4', 'b2!', 'b3', 'c1!'].map(submit));
-  expect(batches).toEqual(['a1', 'b1 b2!', 'c1! a2', 'a3 a4', 'b3']);
+  await Promise.all(['a1', 'a2', 'a3', 'd1!', 'b1', 'a4', 'b2!!', 'b3', 'c1!!'].map(submit));
+  expect(batches).toEqual(['a1', 'b1 b2!!', 'c1!! d1!', 'a2 a3', 'a4 b3']);
 });
 
 test('a batch is answered once the next has started, and in turn however soon that ends', async () => {

@@ -8,8 +8,8 @@ export interface BatchRules<Item, Result> {
   keysOf?(item: Item): string[];
   /** An item never overtakes an earlier one of its lane. */
   laneOf?(item: Item): string;
-  /** Goes before other lanes' items when not all fit in one batch, and takes the earlier ones of its lane along. */
-  isUrgent?(item: Item): boolean;
+  /** When not all fit in one batch, a higher rank goes first, and takes the earlier items of its lane along. */
+  rankOf?(item: Item): number;
   /** Whether a failure may be the doing of one item. The halves of the batch are then tried apart. */
   isItemFault?(error: unknown): boolean;
 }
@@ -17,6 +17,8 @@ export interface BatchRules<Item, Result> {
 interface Waiting<Item, Result> {
   item: Item;
   weight: number;
+  lane: string | undefined;
+  rank: number;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -26,22 +28,17 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
   let queue: Waiting<Item, Result>[] = [];
   let isRunning = false;
 
-  function putUrgentFirst(): void {
-    const urgentLanes = new Set<string | undefined>();
-    const first: Waiting<Item, Result>[] = [];
-    const rest: Waiting<Item, Result>[] = [];
-    for (const waiting of queue.reverse()) {
-      const lane = rules.laneOf?.(waiting.item);
-      if (rules.isUrgent?.(waiting.item)) urgentLanes.add(lane);
-      (urgentLanes.has(lane) ? first : rest).push(waiting);
+  function sortByRank(): void {
+    const laneRanks = new Map<string | undefined, number>();
+    for (const waiting of queue.toReversed()) {
+      waiting.rank = Math.max(waiting.rank, laneRanks.get(waiting.lane) ?? 0);
+      laneRanks.set(waiting.lane, waiting.rank);
     }
-    queue = rest.concat(first).reverse();
+    queue.sort((a, b) => b.rank - a.rank);
   }
 
   function takeBatch(): Waiting<Item, Result>[] {
-    if (rules.isUrgent && queue.reduce((sum, { weight }) => sum + weight, 0) > rules.most) {
-      putUrgentFirst();
-    }
+    if (rules.rankOf && queue.reduce((sum, { weight }) => sum + weight, 0) > rules.most) sortByRank();
     const batch: Waiting<Item, Result>[] = [];
     const left: Waiting<Item, Result>[] = [];
     const takenKeys = new Set<string>();
@@ -53,7 +50,7 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
         continue;
       }
       const keys = rules.keysOf?.(waiting.item) ?? [];
-      const lane = rules.laneOf?.(waiting.item);
+      const { lane } = waiting;
       if (heldLanes.has(lane) || keys.some((key) => takenKeys.has(key))) {
         heldLanes.add(lane);
         left.push(waiting);
@@ -108,7 +105,8 @@ export function createBatcher<Item, Result>(rules: BatchRules<Item, Result>): (i
 
   return (item) =>
     new Promise((resolve, reject) => {
-      queue.push({ item, weight: rules.weightOf?.(item) ?? 1, resolve, reject });
+      const weight = rules.weightOf?.(item) ?? 1;
+      queue.push({ item, weight, lane: rules.laneOf?.(item), rank: rules.rankOf?.(item) ?? 0, resolve, reject });
       if (!isRunning) void runAll();
     });
 }

@@ -4,6 +4,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startSos } from '../testing/full-account.ts';
 import { Load, ROOM } from './overload.ts';
 
+const IDS_BY_COMMIT =
+  'select array_agg(id)::text[] as ids from nudges group by xmin::text::bigint order by xmin::text::bigint';
+
 test('one client cannot take the room of others, nor that of its own SOS', () => {
   const load = new Load();
   const fill = (priority) => {
@@ -63,12 +66,36 @@ test('with the database stuck, normal nudges are shed, and an urgent one, an ack
   await pressing;
   const { ok, overloaded, ...others } = Object.groupBy(await Promise.all(flood), (code) => code);
   expect([ok.length > 600, overloaded.length > 0, others]).toEqual([true, true, {}]);
-  const commits = await server.sql(
-    'select array_agg(id)::text[] as ids from nudges group by xmin::text::bigint order by xmin::text::bigint',
-  );
+  const commits = await server.sql(IDS_BY_COMMIT);
   // The first commit is the batch that was stuck.
   expect(commits[1].ids).toEqual(expect.arrayContaining([urgent.id, earlier]));
   expect(commits.flatMap(({ ids }) => ids)).toHaveLength(ok.length + 2);
   expect((await sam.call('send_nudge', shed)).status.createdAt).toBe(toTimestamp(server.clock.now()));
   expect([load.calls, load.bytes]).toEqual([0, 0]);
+});
+
+test('a node that is behind stores a nudge before the ticks that were waiting', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.close());
+  const [sam, maya] = await Promise.all([server.signUp('Sam'), server.signUp('Maya')]);
+  await connect(sam, maya);
+  const earlier = await sam.nudge(maya);
+  const [samSocket, mayaSocket] = [await sam.openSocket(), await maya.openSocket()];
+  const tick = (nudgeId) => ({ nudgeId, state: 'delivered' });
+  const manyTicks = () => Array.from({ length: 200 }, () => tick(crypto.randomUUID()));
+  const input = sam.nudgeFor(maya);
+  const calls = [];
+
+  await server.context.db.atomically(async (tx) => {
+    await tx.query('select from user_states where user_id = $1 for no key update', [maya.userId]);
+    for (const receipts of [...Array.from({ length: 10 }, manyTicks), [tick(earlier)]])
+      calls.push(mayaSocket.call('send_receipts', { receipts }));
+    await mayaSocket.flush();
+    calls.push(samSocket.call('send_nudge', input));
+    await samSocket.flush();
+  });
+
+  await Promise.all(calls);
+  const commits = await server.sql(IDS_BY_COMMIT);
+  expect(commits).toEqual([{ ids: [input.id] }, { ids: [earlier] }]);
 });

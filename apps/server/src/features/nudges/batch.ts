@@ -149,6 +149,12 @@ function bytesOf({ send, steps = [] }: Item): number {
   return ENTRY_BYTES + send.sealed.envelope.length + Object.keys(send.sealed.keys).length * KEY_BYTES;
 }
 
+/** A node that is behind takes what rings or silences first, then other nudges, and last the ticks. */
+function rankOf({ send, steps = [] }: Item): number {
+  if (send) return send.urgent ? 2 : 1;
+  return steps.some(({ state }) => silences(state)) ? 2 : 0;
+}
+
 export function createNudgeBatcher(context: Context): (item: Item) => Promise<Answer[]> {
   const isItemFault = (error: unknown): boolean => ITEM_FAULT.test(sqlStateOf(error) ?? '');
   return createBatcher<Item, Answer[]>({
@@ -165,7 +171,7 @@ export function createNudgeBatcher(context: Context): (item: Item) => Promise<An
     weightOf: bytesOf,
     keysOf,
     laneOf: (item) => item.caller.deviceId,
-    isUrgent: ({ send, steps = [] }) => (send ? send.urgent : steps.some(({ state }) => silences(state))),
+    rankOf,
     isItemFault,
   });
 }
