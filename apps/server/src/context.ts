@@ -32,6 +32,8 @@ export interface Context {
   sosDb: Database;
   /** The connection of the nudge batcher. */
   nudgeDb: Database;
+  /** Connections for reading users' logs. Reads share statements, so one that hangs must time out. */
+  logDb: Database;
   /** The connections of the push worker, which no call can use up. */
   pushDb: Database;
   hub: Hub;
@@ -88,7 +90,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     onClose(pool.close);
     return pool;
   }
-  const db = openPool({ connections: 12 });
+  const db = openPool({ connections: 8 });
   await migrate(db, migrations);
 
   const { hash, tokens, webPush, reload: reloadKeys } = await openNodeKeys(config, clock, db);
@@ -108,6 +110,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     db,
     sosDb: openPool({ connections: 4, timeoutMs: timings.callTimeout }),
     nudgeDb: openPool({ connections: 1, timeoutMs: timings.callTimeout, byKeyOnly: true }),
+    logDb: openPool({ connections: 4, timeoutMs: timings.callTimeout }),
     pushDb: openPool({ connections: 2 }),
     hub,
     scheduler: createScheduler(clock, log, (job) => metrics?.jobFailed(job)),

@@ -1,5 +1,7 @@
 import type { Sealed, SyncEvent } from '@nudge/protocol';
 import type { EventReader, Reading } from '../../feature.ts';
+import { sharedRead } from '../../infra/db/shared-read.ts';
+import { uuidArray } from '../../infra/db/uuid-array.ts';
 import { nudgeEvent, type StatusRow, statusEvent, toStatus } from './views.ts';
 
 /** What a snapshot holds, newest first. Nudges that no device has yet come before the other open ones. */
@@ -18,10 +20,28 @@ interface Row {
 
 const COLUMNS = 'n.id, n.sender_id, n.recipient_id, n.kind, n.urgent, n.envelope, n.keys, nudge_status(n) as status';
 
+const MOST_SHARED_IDS = 20;
+
 /** Looks each id up by its key, however long the viewer's threads are. */
-const VISIBLE_BY_ID = `unnest($2::uuid[]) as wanted (id), lateral (select * from nudges where id = wanted.id offset 0) n
-  where $1 in (n.sender_id, n.recipient_id) and (
-    select state from connections where owner_id = n.recipient_id and other_id = n.sender_id) = 'accepted'`;
+function readVisible<Columns>(columns: string): (reading: Reading, ids: string[]) => Promise<Columns[]> {
+  const read = sharedRead<{ userId: string; ids: string[] }, Columns>({
+    statement: `select place, ${columns}
+      from unnest((select $1::int[]), (select $2::uuid[])) as wanted (place, id),
+        lateral (select * from nudges where id = wanted.id offset 0) n
+      where ($3::uuid[])[place] in (n.sender_id, n.recipient_id) and (
+        select state from connections where owner_id = n.recipient_id and other_id = n.sender_id) = 'accepted'`,
+    paramsOf: (asks) => [
+      asks.flatMap(({ ids }, index) => ids.map(() => index + 1)),
+      uuidArray(asks.flatMap(({ ids }) => ids)),
+      uuidArray(asks.map(({ userId }) => userId)),
+    ],
+    isLarge: ({ ids }) => ids.length > MOST_SHARED_IDS,
+  });
+  return ({ db, viewer }, ids) => read(db, { userId: viewer.userId, ids });
+}
+
+const visibleNudges = readVisible<Row>(COLUMNS);
+const visibleStatuses = readVisible<Pick<Row, 'id' | 'status'>>('n.id, nudge_status(n) as status');
 
 function toEvent({ viewer }: Reading, row: Row): SyncEvent {
   const { id, sender_id: senderId, recipient_id: recipientId, kind, urgent, envelope, keys } = row;
@@ -31,15 +51,12 @@ function toEvent({ viewer }: Reading, row: Row): SyncEvent {
 }
 
 export const readNudges: EventReader = async (reading, ids) => {
-  const rows = await reading.db.query<Row>(`select ${COLUMNS} from ${VISIBLE_BY_ID}`, [reading.viewer.userId, ids]);
+  const rows = await visibleNudges(reading, ids);
   return new Map(rows.map((row) => [row.id, toEvent(reading, row)]));
 };
 
-export const readStatuses: EventReader = async ({ db, viewer }, ids) => {
-  const rows = await db.query<Pick<Row, 'id' | 'status'>>(
-    `select n.id, nudge_status(n) as status from ${VISIBLE_BY_ID}`,
-    [viewer.userId, ids],
-  );
+export const readStatuses: EventReader = async (reading, ids) => {
+  const rows = await visibleStatuses(reading, ids);
   return new Map(rows.map((row) => [row.id, statusEvent(row.id, toStatus(row.status))]));
 };
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@nudge/protocol';
 import { codeOf, connect, RawSocket, startTestServer } from '@nudge/testkit/server';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { readPage } from '../../infra/realtime/pages.ts';
 
 const server = await startTestServer();
 const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
@@ -60,6 +61,30 @@ describe('the log', () => {
     await socket.until(() => socket.pages.at(-1).cursor.seq === expected.at(-1));
     expect(socket.events.map((event) => event.seq)).toEqual(expected);
     expect((await maya.sync()).map((event) => event.seq)).toEqual(expected);
+  });
+
+  test('a crowd that reads at once shares statements, and each gets only its own answer', async () => {
+    const pairs = await Promise.all([pair(), pair(), pair()]);
+    const sent = await Promise.all(pairs.map(({ sam, maya }) => sam.nudge(maya)));
+    // A log that names a stranger's nudge, which the reader beside it may see.
+    await server.sql("select log_events(array[$1::uuid], '{nudge.received}', array[$2::uuid], now())", [
+      pairs[0].maya.userId,
+      sent[1],
+    ]);
+    const gone = await server.signUp('Gone');
+    await gone.call('revoke_device', { deviceId: gone.deviceId });
+
+    const statements = vi.spyOn(server.context.logDb, 'query');
+    onTestFinished(() => statements.mockRestore());
+    const crowd = Array(5).fill([gone, ...pairs.map(({ maya }) => maya)]);
+    const read = (device) =>
+      readPage(server.context, device, device.cursor ?? pairs[0].maya.cursor, { withPings: false }).then(
+        (page) => nudgeIds(page.events),
+        (refusal) => refusal.code,
+      );
+    const answers = await Promise.all(crowd.map((devices) => Promise.all(devices.map(read))));
+    expect(answers).toEqual(Array(5).fill(['device_revoked', ...sent.map((id) => [id])]));
+    expect(statements.mock.calls.length).toBeLessThan(crowd.flat().length);
   });
 
   test('nudges are not read once the connection has ended, and are again if it comes back', async () => {

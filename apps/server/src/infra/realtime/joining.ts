@@ -2,40 +2,43 @@ import { PagerError, type SosPing, type SyncPage, toTimestamp } from '@nudge/pro
 import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import { createBatcher } from '../batcher.ts';
-import { type LogPosition, readPage, readPings } from './pages.ts';
+import { eventsBehind, type LogPosition, readPage, readPings } from './pages.ts';
 import type { Subscriber } from './subscriber.ts';
 
-/** Leaves database connections for live traffic while a crowd reconnects. */
-const CATCH_UPS_AT_ONCE = 6;
+/** Leaves the database to live traffic while a crowd reconnects. Short catch-ups share their statements. */
+const CATCH_UPS_AT_ONCE = { short: 100, long: 3 };
+const MOST_EVENTS_OF_SHORT = 20;
 /** Several processes may share one device. Beyond this, the oldest socket makes way. */
 const SOCKETS_PER_DEVICE = 32;
 
 /** Brings a new socket up to date. Those that are already, which is most, cost one shared query. */
 export function createJoining(context: Context): (subscriber: Subscriber) => Promise<void> {
-  const inTurn = pLimit(CATCH_UPS_AT_ONCE);
+  const turns = { short: pLimit(CATCH_UPS_AT_ONCE.short), long: pLimit(CATCH_UPS_AT_ONCE.long) };
   const locate = createBatcher<Subscriber, LogPosition & { pings: SosPing[] }>({
     most: 500,
     async run(subscribers: Subscriber[]): Promise<(LogPosition & { pings: SosPing[] })[]> {
       const viewers = subscribers.map((subscriber) => subscriber.caller);
-      const positions = await context.db.query<LogPosition & { device_id: string }>(
+      const positions = await context.logDb.query<LogPosition & { device_id: string }>(
         `select device_id, device_refusal(user_id, device_id) as refusal, epoch, head, trimmed
          from unnest($1::uuid[], $2::uuid[]) with ordinality as viewer (user_id, device_id, place)
          left join user_states using (user_id), log_epoch order by place`,
         [viewers.map((viewer) => viewer.userId), viewers.map((viewer) => viewer.deviceId)],
       );
-      const pings = await readPings(context, context.db, viewers);
+      const pings = await readPings(context, context.logDb, viewers);
       return positions.map((position) => ({ ...position, pings: pings.get(position.device_id) ?? [] }));
     },
   });
 
   async function firstPage(subscriber: Subscriber): Promise<SyncPage> {
     const { caller, cursor } = subscriber;
-    const { refusal, epoch, head, pings } = await locate(subscriber);
+    const position = await locate(subscriber);
+    const { refusal, head, pings } = position;
     if (refusal) throw new PagerError(refusal);
-    if (cursor?.epoch === epoch && cursor.seq === head) {
+    const missed = eventsBehind(cursor, position);
+    if (cursor && missed === 0) {
       return { after: head, cursor, events: [], more: false, pings, now: toTimestamp(context.clock.now()) };
     }
-    const page = await inTurn(() => {
+    const page = await turns[missed !== null && missed <= MOST_EVENTS_OF_SHORT ? 'short' : 'long'](() => {
       if (!subscriber.isOpen) throw new PagerError('unavailable');
       // Few have any pings. An SOS that is shared from now on brings its update in its event.
       return readPage(context, caller, cursor, { withPings: pings.length > 0 });

@@ -12,6 +12,8 @@ import type { Context } from '../../context.ts';
 import type { EventType, Reading, Viewer } from '../../feature.ts';
 import type { DeviceRefusal } from '../auth/standing.ts';
 import type { Queryable } from '../db/database.ts';
+import { sharedRead } from '../db/shared-read.ts';
+import { uuidArray } from '../db/uuid-array.ts';
 
 /** Where a viewer's log stands. */
 export interface LogPosition {
@@ -21,20 +23,33 @@ export interface LogPosition {
   trimmed: number;
 }
 
+/** Null for a cursor that the log cannot go on from, which takes a snapshot. */
+export function eventsBehind(cursor: Cursor | null, { epoch, head, trimmed }: LogPosition): number | null {
+  return cursor?.epoch === epoch && cursor.seq >= trimmed && cursor.seq <= head ? head - cursor.seq : null;
+}
+
 type Entry = [seq: number, type: EventType, subjectId: string];
 
-async function readLog(
-  db: Queryable,
-  viewer: Viewer,
-  after: number | null,
-): Promise<LogPosition & { entries: Entry[] }> {
-  const [log] = await db.query<LogPosition & { entries: Entry[] }>(
-    `select device_refusal($1, $2) as refusal, epoch, head, trimmed,
-       (select coalesce(json_agg(json_build_array(seq, type, subject_id) order by seq), '[]') from events
-        where user_id = $1 and seq > $3 and seq <= $3 + ${limits.eventsPerPage}) as entries
-     from log_epoch left join user_states on user_id = $1`,
-    [viewer.userId, viewer.deviceId, after],
-  );
+type Log = LogPosition & { entries: Entry[] };
+
+// The planner cannot see the length of an array in a subquery, so it keeps one plan for all lengths.
+const readLogs = sharedRead<Viewer & { after: number | null }, Log>({
+  statement: `select place, device_refusal(ask.user_id, device_id) as refusal, epoch, head, trimmed,
+      (select coalesce(json_agg(json_build_array(seq, type, subject_id) order by seq), '[]') from events
+       where user_id = ask.user_id and seq > after and seq <= after + ${limits.eventsPerPage}) as entries
+    from unnest((select $1::uuid[]), (select $2::uuid[]), (select $3::bigint[]))
+      with ordinality as ask (user_id, device_id, after, place)
+    left join lateral (select head, trimmed from user_states where user_id = ask.user_id offset 0) state on true,
+      log_epoch`,
+  paramsOf: (asks) => [
+    uuidArray(asks.map(({ userId }) => userId)),
+    uuidArray(asks.map(({ deviceId }) => deviceId)),
+    asks.map(({ after }) => after),
+  ],
+});
+
+async function readLog(db: Queryable, { userId, deviceId }: Viewer, after: number | null): Promise<Log> {
+  const [log] = await readLogs(db, { userId, deviceId, after });
   if (!log || log.refusal) throw new PagerError(log?.refusal ?? 'unavailable');
   return log;
 }
@@ -76,10 +91,11 @@ export async function readPage(
   { withPings }: { withPings: boolean },
 ): Promise<SyncPage> {
   if (!cursor) return readSnapshot(context, viewer);
-  const { db, clock } = context;
-  const { epoch, head, trimmed, entries } = await readLog(db, viewer, cursor.seq);
-  if (cursor.epoch !== epoch || cursor.seq < trimmed || cursor.seq > head) return readSnapshot(context, viewer);
+  const { logDb: db, clock } = context;
+  const log = await readLog(db, viewer, cursor.seq);
+  if (eventsBehind(cursor, log) === null) return readSnapshot(context, viewer);
 
+  const { epoch, head, entries } = log;
   const seq = Math.min(head, cursor.seq + limits.eventsPerPage);
   const events = await joinSubjects(context, { db, viewer, now: clock.now() }, entries);
   const pings = withPings ? ((await readPings(context, db, [viewer])).get(viewer.deviceId) ?? []) : undefined;
