@@ -1,5 +1,5 @@
 import { DAY, MINUTE, SECOND } from '@nudge/protocol';
-import { findLeaks, readFolder } from '@nudge/testkit';
+import { findLeaks, readFolder, until } from '@nudge/testkit';
 import { expect, test } from 'vitest';
 import { JPEG } from '../../apps/server/src/testing/full-account.ts';
 import { circle } from './scenes.ts';
@@ -17,6 +17,22 @@ test('a device that signs in during an SOS rings, and gets the text and the next
   ana.location.moveTo({ latitude: 48.86, longitude: 2.35 });
   await world.advance(15 * SECOND);
   expect(seen(newPhone).position).toMatchObject({ latitude: 48.86 });
+});
+
+test('a new device gets the text of an SOS although it overtakes the first page', async () => {
+  const { world, ana, cleo } = await circle();
+  await ana.engine.sos.start('By the river');
+  await world.settle();
+  const resealing = ana.network.holdRequests('update_sos');
+  const newPhone = await world.install(cleo.name, cleo.email);
+  const slowPages = [newPhone.network.holdReplies('page'), newPhone.network.holdReplies('sync')];
+  const signingIn = newPhone.signIn();
+  await until(() => resealing.hits > 0 && slowPages.every(({ hits }) => hits > 0));
+  resealing.release();
+  await world.settle();
+  newPhone.network.heal();
+  await signingIn;
+  expect(newPhone.alerts.queue).toMatchObject([{ subject: 'sos', text: 'By the river' }]);
 });
 
 test('a late response and a late ping do not reopen a resolved SOS', async () => {

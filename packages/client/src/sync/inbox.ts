@@ -103,9 +103,11 @@ export function pageApplier(parts: Parts): Inbox['page'] {
   };
 }
 
-export function applyLivePing({ cache, session }: Parts, ping: SosPing): Promise<void> {
+export function applyLivePing({ cache, session }: Parts, ping: SosPing): Promise<boolean> {
   return cache.writeOrHold((change) => {
-    if (session.identity) applyPing({ change, sealer: session.sealer }, ping);
+    if (!session.identity) return true;
+    applyPing({ change, sealer: session.sealer }, ping);
+    return ping.sosId in change.docs.incomingSos || ping.sosId === change.docs.ownSos?.id;
   });
 }
 

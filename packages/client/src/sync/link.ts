@@ -36,7 +36,8 @@ const RECONNECT_DELAYS = [0.5, 1, 2, 3, 3, 3, 3, 3, 3, 3, 5, 5, 5, 5, 5, 5, 10].
 export interface Inbox {
   /** Resolves to false when the page does not follow on from the stored cursor. */
   page(page: SyncPage, deviceId: string, asked: Cursor | null): Promise<boolean>;
-  ping(ping: SosPing): Promise<void>;
+  /** Resolves to false when the SOS is not known yet. */
+  ping(ping: SosPing): Promise<boolean>;
   push(payload: PushPayload): Promise<void>;
 }
 
@@ -229,7 +230,10 @@ export class Link {
         this.#setStatus('live');
         break;
       case 'location':
-        tasks.run(() => this.#inbox.ping(frame.ping));
+        // It can overtake the page that tells of its SOS, and may be the only one that this device can open.
+        this.#readOrRetry(async () => {
+          if (!(await this.#inbox.ping(frame.ping))) await this.pull();
+        });
         break;
       case 'push':
         // It proves this socket alive, which brings the nudge too. Fetching as well would read a backlog twice.
