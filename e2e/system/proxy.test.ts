@@ -4,14 +4,13 @@ import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import tls from 'node:tls';
 import { promisify } from 'node:util';
 import { callPath, limits } from '@nudge/protocol';
 import { until } from '@nudge/testkit';
-import { ensureProgram } from '@nudge/testkit/programs';
+import { ensureProgram, reservePort } from '@nudge/testkit/programs';
 import { connect, startTestServer } from '@nudge/testkit/server';
 import { afterAll, expect, test } from 'vitest';
 
@@ -20,12 +19,6 @@ const [, trusted] = /NUDGE_TRUSTED_PROXIES=(\S+) nudge serve/.exec(guide);
 const server = await startTestServer({ env: { NUDGE_TRUSTED_PROXIES: trusted, NUDGE_RATE_LIMIT_FACTOR: '1' } });
 const folder = await mkdtemp(join(tmpdir(), 'nudge-proxy-'));
 
-const probe = createServer().listen(0, '127.0.0.1');
-await once(probe, 'listening');
-const { port } = probe.address();
-await once(probe.close(), 'close');
-const proxy = { url: `https://127.0.0.1:${port}`, clock: server.clock };
-
 const openssl = await ensureProgram({ command: 'openssl', condaPackage: 'openssl' });
 const certificate = 'req -x509 -nodes -newkey rsa:2048 -subj /CN=pager -addext subjectAltName=IP:127.0.0.1';
 await promisify(execFile)(openssl.path, `${certificate} -keyout privkey.pem -out fullchain.pem`.split(' '), {
@@ -33,6 +26,9 @@ await promisify(execFile)(openssl.path, `${certificate} -keyout privkey.pem -out
 });
 tls.setDefaultCACertificates([await readFile(join(folder, 'fullchain.pem'), 'utf8')]);
 
+const { path, env } = await ensureProgram({ command: 'nginx', condaPackage: 'nginx' });
+const port = await reservePort();
+const proxy = { url: `https://127.0.0.1:${port}`, clock: server.clock };
 const site = /```nginx\n([^`]+)```/
   .exec(guide)[1]
   .replace('127.0.0.1:8787', new URL(server.url).host)
@@ -44,7 +40,6 @@ const user = process.getuid() === 0 ? 'user root;' : '';
 const configuration = `${user} daemon off; pid ${folder}/pid; events {} http { access_log off; ${scratch.join(' ')} ${site} }`;
 await writeFile(join(folder, 'nginx.conf'), configuration);
 
-const { path, env } = await ensureProgram({ command: 'nginx', condaPackage: 'nginx' });
 const nginx = spawn(path, ['-p', folder, '-c', join(folder, 'nginx.conf'), '-e', 'stderr'], { env, stdio: 'inherit' });
 const ended = once(nginx, 'exit');
 afterAll(async () => {

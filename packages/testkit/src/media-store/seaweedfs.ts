@@ -2,14 +2,13 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE } from '@nudge/protocol';
 import { checkMediaStore, readConfig } from '@nudge/server';
 import { AwsClient } from 'aws4fetch';
-import { ensureProgram } from '../programs/index.ts';
+import { ensureProgram, reservePort } from '../programs/index.ts';
 
 const LOOPBACK = '127.0.0.1';
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [`-${part}.port`, `-${part}.port.grpc`]);
@@ -22,15 +21,6 @@ export interface SeaweedFs {
   close(): Promise<void>;
 }
 
-/** SeaweedFS cannot be given port 0. */
-async function findFreePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, LOOPBACK));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
-
 /** A real S3-compatible store with one bucket, on loopback and with its telemetry off. */
 export async function startSeaweedFs(): Promise<SeaweedFs> {
   const weed = await ensureProgram({ command: 'weed', condaPackage: 'seaweedfs' });
@@ -39,7 +29,7 @@ export async function startSeaweedFs(): Promise<SeaweedFs> {
   const identity = { name: 'nudge', credentials: [{ accessKey, secretKey }], actions: ['Admin'] };
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
 
-  const ports = await findFreePorts(PORT_FLAGS.length);
+  const ports = await Promise.all(PORT_FLAGS.map(reservePort));
   const flags = [
     `-dir=${folder}`,
     `-ip=${LOOPBACK}`,

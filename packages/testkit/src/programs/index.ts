@@ -1,2 +1,3 @@
 export { findChromium } from './chromium.ts';
 export { ensureProgram, type Program, type ProgramRequest } from './ensure-program.ts';
+export { reservePort } from './reserve-port.ts';

@@ -1,17 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { SECOND } from '@nudge/protocol';
+import { reservePort } from '@nudge/testkit/programs';
 import { codeOf, connect, startTestServer } from '@nudge/testkit/server';
 import { expect, onTestFinished, test } from 'vitest';
 import { startSos } from '../../testing/full-account.ts';
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 test('there are no metrics unless the host asks for them', async () => {
   const server = await startTestServer();
@@ -21,7 +12,7 @@ test('there are no metrics unless the host asks for them', async () => {
 });
 
 test('metrics tell of delivery, pushes, timers, calls and sockets, on their own port, and name nobody', async () => {
-  const port = await freePort();
+  const port = await reservePort();
   const pushGateway = { register: async () => {}, close: async () => {}, send: async () => 'refused' };
   const server = await startTestServer({ env: { NUDGE_METRICS_PORT: `${port}` }, overrides: { pushGateway } });
   onTestFinished(() => server.close());
