@@ -142,6 +142,9 @@ describe('snapshots', () => {
 
 describe('sockets', () => {
   test('a reader that stopped is dropped, and catches up afterwards', async () => {
+    // A check between a commit and its delivery would have the socket catch up, which waits for a slow reader.
+    const periodicCheck = vi.spyOn(server.context.hub, 'reconcile').mockResolvedValue();
+    onTestFinished(() => periodicCheck.mockRestore());
     const { sam, maya } = await pair();
     const socket = await maya.openSocket();
     socket.ws.pause();

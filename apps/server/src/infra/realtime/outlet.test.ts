@@ -6,6 +6,8 @@ import { LONGEST_WAIT } from './outlet.ts';
 const server = await startTestServer();
 afterAll(() => server.close());
 afterEach(() => vi.useRealTimers());
+// A check between a commit and its delivery would write at once what is meant to be held.
+vi.spyOn(server.context.hub, 'reconcile').mockResolvedValue();
 
 /** Two people with open sockets, on a node that is busy and whose timers stand still. */
 async function onBusyNode() {
