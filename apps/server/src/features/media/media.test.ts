@@ -3,7 +3,9 @@ import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY, HOUR, limits, MINUTE } from '@nudge/protocol';
 import { codeOf, connect, startTestServer } from '@nudge/testkit/server';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { createDispatch } from '../../infra/dispatch.ts';
+import { createHttpApp } from '../../infra/http/app.ts';
 import { sendPhoto, startSos } from '../../testing/full-account.ts';
 
 const server = await startTestServer({ env: { NUDGE_MEDIA_QUOTA_MB: '4' } });
@@ -85,6 +87,26 @@ test('a new try ends an upload that has stalled', async () => {
   await expect.poll(files).toContain('.part');
   expect([await put(url, body), await stalled]).toEqual(['ok', 'cut off']);
   await expect.poll(files).not.toContain('.part');
+});
+
+test('an upload is cut off after ten minutes, leaves nothing, and can be tried again', async () => {
+  const { sam, maya } = await pair();
+  const { mediaId, url, body } = await begin(sam, maya);
+  const app = await createHttpApp(server.context, createDispatch(server.context));
+  onTestFinished(() => app.close());
+  expect(app.server.requestTimeout).toBe(10 * MINUTE);
+  app.server.connectionsCheckingInterval = 10;
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  // Node times this by a clock that no test can move, so the limit comes forward instead.
+  const stalled = slowly(body, () => {
+    Object.assign(app.server, { headersTimeout: 0, requestTimeout: 1 });
+    return new Promise(() => {});
+  });
+  expect((await fetch(origin + url, { method: 'PUT', body: stalled, duplex: 'half' })).status).toBe(408);
+  await expect.poll(files).not.toContain('.part');
+  expect(await codeOf(claim(sam, maya, mediaId))).toBe('media_missing');
+  expect(await put(url, body)).toBe('ok');
 });
 
 test('a link is for one method, one blob and ten minutes', async () => {
