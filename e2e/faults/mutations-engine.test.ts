@@ -87,12 +87,14 @@ test.each(rounds)('mutated pages, frames and replies never crash a device, and i
   await world.jump(5 * MINUTE);
   expect(await ben.engine.sync()).toBe(true);
 
-  // A mutation that is still well formed, such as a snapshot without Ana, is the server's word and is rightly believed.
-  // Which reply meets which mutation varies from run to run, so the server tells the whole truth again.
-  const trim = (seq) => world.server.sql('update user_states set trimmed = $2 where user_id = $1', [ben.userId, seq]);
-  await trim(Number.MAX_SAFE_INTEGER);
-  expect(await ben.engine.sync()).toBe(true);
-  await trim(0);
+  // A mutated snapshot that is still well formed, such as one without Ana, is the server's word and is rightly believed.
+  // Only another can put that right. From any other mutation the device has to recover by itself.
+  if (seen.some((json) => json.includes('"after":null'))) {
+    const trim = (seq) => world.server.sql('update user_states set trimmed = $2 where user_id = $1', [ben.userId, seq]);
+    await trim(Number.MAX_SAFE_INTEGER);
+    expect(await ben.engine.sync()).toBe(true);
+    await trim(0);
+  }
   await world.settle();
 
   await ana.send(ben, 'Still here');
@@ -101,6 +103,17 @@ test.each(rounds)('mutated pages, frames and replies never crash a device, and i
   expect(await ben.nudge(id)).toMatchObject({ progress: 'delivered' });
   await ben.restart();
   expect(ben.me.userId).toBe(ben.userId);
+});
+
+test('a device that was told a time at the end of the calendar gets back to the server', async () => {
+  const { world, ana, ben } = await pair();
+  ben.network.rewriteReplies((json) => json.replace(/"now":"[^"]+"/, '"now":"9999-12-31T23:59:59.999Z"'));
+  await ben.engine.sync();
+  ben.network.goOffline();
+  await world.advance(MINUTE);
+  ben.network.heal();
+  await ana.send(ben, 'Still here');
+  expect([await texts(ben, ana), ben.engine.now()]).toEqual([['Still here'], world.clock.now()]);
 });
 
 test('a page whose cursor is far ahead of the log does not make a device pass over what follows', async () => {

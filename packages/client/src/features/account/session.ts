@@ -17,6 +17,9 @@ import type { Core } from '../../core.ts';
 import { type Identity, Sealer } from '../../sealing/sealer.ts';
 import { Listeners, shared } from '../../tasks.ts';
 
+/** A proof dated later is refused as malformed, without the true time that a stale one is told. */
+const LAST_TIMESTAMP = fromTimestamp('9999-12-31T23:59:59.999Z');
+
 type Parts = Pick<Core, 'ports' | 'tasks' | 'time' | 'cache' | 'http'>;
 type Grant = CallOutput<'refresh_token'>;
 
@@ -182,7 +185,7 @@ export class Session {
       return http.call(serverUrl, 'refresh_token', { deviceId, refreshToken, signedAt, signature });
     };
     try {
-      return await request(toTimestamp(time.now()));
+      return await request(toTimestamp(Math.min(time.now(), LAST_TIMESTAMP)));
     } catch (error) {
       if (isPagerError(error, 'stale_proof') && error.body.serverTime) return request(error.body.serverTime);
       throw error;
