@@ -122,3 +122,24 @@ test('a ring in a backlog does not wait for the next page', async () => {
   const id = await ana.send(ben, 'Call me', { urgent: true });
   expect(ben.alerts.queue).toMatchObject([{ id }]);
 });
+
+test('receipts that were written one by one while offline leave in one call for each lane', async () => {
+  const { world, ana, ben } = await pair();
+  ben.alerts.enabled = false;
+  const ids = [];
+  for (const text of notes.slice(0, 12)) ids.push(await ana.send(ben, text));
+  ben.network.goOffline();
+  for (const id of ids.slice(0, 8)) await ben.engine.nudges.markDelivered([id]);
+  for (const id of ids.slice(4, 8)) await ben.engine.nudges.markSeen([id]);
+  for (const id of ids.slice(8)) await ben.engine.nudges.acknowledge(id);
+  await world.settle();
+
+  const before = ben.network.requests.length;
+  ben.network.goOnline();
+  await world.settle();
+  expect(ben.network.requests.slice(before).filter((name) => name === 'send_receipts')).toHaveLength(2);
+  expect((await ana.thread(ben)).map(({ state }) => state)).toEqual(
+    ['delivered', 'seen', 'acknowledged'].flatMap((state) => Array(4).fill(state)),
+  );
+  expect(ben.state.outboxCount).toBe(0);
+});

@@ -1,8 +1,9 @@
-import { type CallOutput, type ErrorBody, isPagerError, PagerError } from '@nudge/protocol';
+import { type CallInput, type CallOutput, type ErrorBody, isPagerError, limits, PagerError } from '@nudge/protocol';
 import type { Change } from '../../cache/cache.ts';
+import { type Documents, without } from '../../cache/documents.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import type { Core } from '../../core.ts';
-import { enqueue, type Handlers, type Outcome } from '../../outbox/jobs.ts';
+import { enqueue, type Handlers, type Lane, laneOf, type Outcome } from '../../outbox/jobs.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
 import type { Media } from '../media/media.ts';
 import { hasArrived, mediaIdOf, saveNudge } from './changes.ts';
@@ -16,6 +17,19 @@ async function fail({ nudgeId }: { nudgeId: string }, error: ErrorBody, change: 
   if (!nudge || !allows(nudge, 'refuse')) return;
   saveNudge(change, { ...nudge, failure: { error, at: change.now } });
   change.journal.push({ type: 'nudge.failed', nudgeId });
+}
+
+/** The oldest that fit in one call. A long time offline, or a restore, leaves thousands of jobs with one each. */
+function receiptsInLane({ outbox }: Documents, lane: Lane): CallInput<'send_receipts'> & { turns: Set<string> } {
+  const turns = new Set<string>();
+  const receipts: CallInput<'send_receipts'>['receipts'] = [];
+  for (const [turn, job] of Object.entries(outbox)) {
+    if (job.type !== 'receipts' || laneOf(job) !== lane) continue;
+    if (receipts.length + job.nudgeIds.length > limits.receiptsPerCall && turns.size > 0) break;
+    turns.add(turn);
+    receipts.push(...job.nudgeIds.map((nudgeId) => ({ nudgeId, state: job.state })));
+  }
+  return { turns, receipts };
 }
 
 export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upload' | 'cancel' | 'receipts'> {
@@ -87,9 +101,12 @@ export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upl
       },
     },
     receipts: {
-      async run({ state, nudgeIds }) {
-        await link.call('send_receipts', { receipts: nudgeIds.map((nudgeId) => ({ nudgeId, state })) });
-        return undefined;
+      async run(head) {
+        const { turns, receipts } = receiptsInLane(cache.docs, laneOf(head));
+        await link.call('send_receipts', { receipts });
+        return ({ docs }) => {
+          docs.outbox = without(docs.outbox, (_, turn) => turns.has(turn));
+        };
       },
     },
   };
