@@ -57,7 +57,7 @@ async function watch(engine: Engine, output: Output): Promise<void> {
   const reportLink = linkReporter();
   try {
     while (!interruption.aborted) {
-      for (const happening of pending.splice(0)) await printer.print(happening);
+      while (pending.length > 0 && !interruption.aborted) await printer.printNext(pending);
       requireSignIn(engine);
       reportLink(engine.getState());
       if (pending.length === 0) ringer.update();

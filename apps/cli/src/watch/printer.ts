@@ -5,6 +5,7 @@ import type { Output } from '../terminal/output.ts';
 
 /** Enough to tell a repeat from news, without growing for as long as a watch runs. */
 const REMEMBERED_NUDGES = 10_000;
+const LARGEST_SLICE = 200;
 
 /** Prints each thing once, in order, and reports it as delivered only when it is on the screen. */
 export class Printer {
@@ -17,16 +18,28 @@ export class Printer {
     this.output = output;
   }
 
-  async print(happening: Happening): Promise<void> {
+  /**
+   * Takes some from the front of `pending`. A pipe accepts lines that its reader may never use, as with `| head -2`,
+   * so they go one at a time at first, and in larger slices once the reader has stayed for many.
+   */
+  async printNext(pending: Happening[]): Promise<void> {
+    const count = Math.min(LARGEST_SLICE, 1 + Math.floor(this.printed.size / 10));
+    const shown: NudgeView[] = [];
+    try {
+      for (const happening of pending.splice(0, count)) await this.print(happening, shown);
+    } finally {
+      if (shown.length > 0) this.output.bell();
+      await reportPrinted(this.engine, shown);
+    }
+  }
+
+  private async print(happening: Happening, shown: NudgeView[]): Promise<void> {
     if (happening.type === 'nudge.received' && !this.isFirst(happening.nudge.id)) return;
     if (happening.type === 'nudge.status' && !this.isNews(happening.nudge)) return;
     const { json, lines } = showHappening(this.engine, happening);
     await this.output.show({ type: happening.type, ...json }, lines);
     if (happening.type === 'sos.alert') await this.engine.sos.markDelivered(happening.sos.id);
-    if (happening.type === 'nudge.received') {
-      this.output.bell();
-      await reportPrinted(this.engine, [happening.nudge]);
-    }
+    if (happening.type === 'nudge.received') shown.push(happening.nudge);
   }
 
   /** That a received nudge was delivered or seen is only the echo of showing it. */
