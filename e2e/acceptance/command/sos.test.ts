@@ -40,6 +40,31 @@ test('with nobody reading its output, a command still does its work and exits wi
   expect(await ben.json('sos', 'status')).toMatchObject({ incoming: [{ message: 'Fell', state: 'active' }] });
 });
 
+test('a nudge or SOS that is withdrawn before it has left never reaches anyone', async () => {
+  const host = await startHost();
+  const [ana, ben] = await host.circle('Ana', 'Ben');
+  const watch = await ben.watch();
+  const refuseNew = (table) => host.sql(`alter table ${table} add constraint broken check (false)`);
+  const takeAgain = (table) => host.sql(`alter table ${table} drop constraint broken`);
+
+  await refuseNew('nudges');
+  const queued = await ana.run('send', 'Ben', 'By mistake', '--urgent', '--json');
+  expect(queued.code).toBe(3);
+  await takeAgain('nudges');
+  expect(await ana.json('cancel', JSON.parse(queued.stdout).id)).toMatchObject({ state: 'cancelled' });
+
+  await refuseNew('sos_events');
+  const start = ana.start(['sos', 'start', '--yes']);
+  await start.until(() => start.stderr.includes('nobody has been alerted'));
+  expect((await start.stop()).code).toBe(3);
+  await takeAgain('sos_events');
+  expect(await ana.json('sos', 'safe')).toMatchObject({ state: 'safe' });
+
+  await ana.json('send', 'Ben', 'last');
+  await watch.heard({ text: 'last' });
+  expect(watch.values.map(({ type }) => type)).toEqual(['ready', 'nudge.received']);
+});
+
 test('a check-in can be extended and answered', async () => {
   const host = await startHost();
   const [ana] = await host.circle('Ana', 'Cleo');

@@ -24,6 +24,12 @@ async function findNudge(engine: Engine, typed: string): Promise<NudgeView> {
   return findById(typed, await engine.nudges.withIdPart(tidyId(typed)), 'nudge');
 }
 
+async function cancelIfQueued(engine: Engine, typed: string): Promise<void> {
+  // One from another device is found only after catching up.
+  const nudge = await findNudge(engine, typed).catch(() => null);
+  if (nudge?.state === 'queued') await engine.nudges.cancel(nudge.id);
+}
+
 export function addNudgeCommands(program: Command, output: Output): void {
   async function printList(
     device: Device,
@@ -111,11 +117,14 @@ export function addNudgeCommands(program: Command, output: Output): void {
     .argument('<id>', ID_HELP)
     .addHelpText('after', examples('nudge cancel 9f2c41d0'))
     .action((id: string) =>
-      withDevice(async (device) => {
-        const nudge = await findNudge(device.engine, id);
-        if (nudge.direction === 'received') throw refused('invalid_input', 'Only its sender can cancel a nudge.');
-        await close(device, nudge, 'cancelled');
-      }),
+      withDevice(
+        async (device) => {
+          const nudge = await findNudge(device.engine, id);
+          if (nudge.direction === 'received') throw refused('invalid_input', 'Only its sender can cancel a nudge.');
+          await close(device, nudge, 'cancelled');
+        },
+        { withdrawUnsent: (engine) => cancelIfQueued(engine, id) },
+      ),
     );
 
   program

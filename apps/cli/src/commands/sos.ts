@@ -59,6 +59,28 @@ function findIncomingSos(engine: Engine, who: string): IncomingSos {
   return sos;
 }
 
+function saySafe(output: Output): Promise<void> {
+  let withdrawnId: string | undefined;
+  async function withdrawUnsent(engine: Engine): Promise<void> {
+    const { ownSos, session } = engine.getState();
+    if (session !== 'signed_in' || ownSos?.phase !== 'starting') return;
+    withdrawnId = ownSos.id;
+    await engine.sos.resolve();
+  }
+  async function end(device: Device): Promise<void> {
+    const id = device.engine.getState().ownSos?.id ?? withdrawnId;
+    if (!id) {
+      // Another device, or a missed check-in, may have started one since this device last heard.
+      if (!device.online) throw new PagerError('offline');
+      return output.print(null, 'You have no active SOS.');
+    }
+    const meanwhile = 'Your contacts have not been told yet.';
+    await submit(device, () => device.engine.sos.resolve(), { meanwhile, closedId: id });
+    await output.print({ id, state: 'safe' }, 'Your SOS has ended. Everyone it alerted is told that you are safe.');
+  }
+  return withDevice(end, { aboutSos: true, withdrawUnsent });
+}
+
 function addSenderCommands(sos: Command, output: Output): void {
   sos
     .command('start')
@@ -94,24 +116,7 @@ function addSenderCommands(sos: Command, output: Output): void {
   sos
     .command('safe')
     .description('say "I\'m safe", which ends your SOS')
-    .action(() =>
-      withSos(async (device) => {
-        const { ownSos } = device.engine.getState();
-        if (!ownSos) {
-          // Another device, or a missed check-in, may have started one since this device last heard.
-          if (!device.online) throw new PagerError('offline');
-          return output.print(null, 'You have no active SOS.');
-        }
-        await submit(device, () => device.engine.sos.resolve(), {
-          meanwhile: 'Your contacts have not been told yet.',
-          closedId: ownSos.id,
-        });
-        await output.print(
-          { id: ownSos.id, state: 'safe' },
-          'Your SOS has ended. Everyone it alerted is told that you are safe.',
-        );
-      }),
-    );
+    .action(() => saySafe(output));
 }
 
 function addRecipientCommands(sos: Command, output: Output): void {

@@ -73,9 +73,19 @@ export interface Device {
   online: boolean;
 }
 
+interface DeviceOptions {
+  aboutSos?: boolean;
+  /** Takes back what has not left yet. Catching up would send it, and it would ring. */
+  withdrawUnsent?(engine: Engine): Promise<void>;
+}
+
 /** Runs `work` on the signed-in device, after catching up and sending what waits in the outbox. */
-export function withDevice(work: (device: Device) => Promise<void>, { aboutSos = false } = {}): Promise<void> {
+export function withDevice(
+  work: (device: Device) => Promise<void>,
+  { aboutSos, withdrawUnsent }: DeviceOptions = {},
+): Promise<void> {
   return withEngine(async (engine) => {
+    await withdrawUnsent?.(engine);
     const online = engine.getState().session !== 'signed_out' && (await catchUp(engine));
     const me = requireSignIn(engine);
     if (!aboutSos) mentionSos(engine);
