@@ -176,7 +176,7 @@ test('the contact menu sets favourites, ring rights and SOS roles, and Home show
   await sam.role('switch', 'Leo, Rings through silent').click();
   await sam.text('None of your emergency contacts').waitFor({ state: 'hidden' });
 
-  await sam.face('Leo').click({ delay: 900 });
+  await sam.holdUntil(sam.face('Leo'), sam.button('Remove from circle'));
   await sam.button('Remove from circle').click();
   await sam.text('Leo is one of your emergency contacts').waitFor();
   await sam.button('Remove').click();

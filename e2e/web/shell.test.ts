@@ -260,8 +260,7 @@ test('a forgotten SOS asks "Are you safe?" after half an hour', async () => {
   const maya = await stage.signUp('Maya', { permissions: ['notifications'] });
   await maya.page.clock.install();
   await maya.page.goto('/sos');
-  await maya.button(/SOS/).first().click({ delay: 3500 });
-  await maya.text('There is nobody in your circle').waitFor();
+  await maya.holdUntil(maya.button(/SOS/).first(), maya.text('There is nobody in your circle'));
 
   // The reminder needs no server, and one whose clock had not moved would put the page's time back.
   await stage.server.stop();

@@ -25,10 +25,7 @@ test('a hold of 2 s does nothing and one of 3 s starts an SOS, which is followed
   await ada.button('SOS').click({ delay: 2 * SECOND });
   await ada.text('Nothing sent').waitFor();
   expect(await sosCount(stage)).toBe(0);
-  await ada.button('SOS').hover();
-  await ada.page.mouse.down();
-  await ada.testId('sos-active').waitFor();
-  await ada.page.mouse.up();
+  await ada.holdUntil(ada.button('SOS'), ada.testId('sos-active'));
   expect(await ada.page.evaluate(() => String(getSelection()))).toBe('');
 
   await cam.testId('sos-ring').getByText(phrase('Ada needs help')).waitFor();

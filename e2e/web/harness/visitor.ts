@@ -99,6 +99,14 @@ export class Visitor {
     await this.testId('home').waitFor();
   }
 
+  /** A press of a fixed length would end too soon whenever the page's own timer runs late. */
+  async holdUntil(target: Locator, result: Locator): Promise<void> {
+    await target.hover();
+    await this.page.mouse.down();
+    await result.waitFor();
+    await this.page.mouse.up();
+  }
+
   /** Closes the cards that announce nudges and requests, which cover the top of the screen for a few seconds. */
   async dismissNotices(): Promise<void> {
     await this.page.evaluate(() => {
