@@ -1,3 +1,4 @@
+import { limits } from '@nudge/protocol';
 import { expect, test } from 'vitest';
 import { axeViolations, openStage } from './harness/index.ts';
 import { expectStatus, limitUploads, nudgeWith, received, reloadOnceSaved, samAndMaya } from './harness/thread.ts';
@@ -74,7 +75,26 @@ test('a photo arrives as an upright JPEG without EXIF, whatever it was, or the s
     expect(await sendPreviewed()).toMatchObject({ width: 300 });
   }
 
+  // A good picture, padded in the page so that no such file has to cross to it.
+  const dropPadded = (size) =>
+    sam.field('Nudge').evaluate(
+      (field, { bytes, size }) => {
+        const padded = new Blob([
+          new Uint8Array(bytes),
+          ...Array(Math.ceil(size / 1e6)).fill(new Blob([new Uint8Array(1e6)])),
+        ]);
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([padded.slice(0, size)], 'huge.png'));
+        field.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
+      },
+      { bytes: [...seeThrough], size },
+    );
+  await dropPadded(limits.pictureFileBytes);
+  expect(await sendPreviewed()).toMatchObject({ width: 300 });
+
   await sam.field('Nudge').fill('Still here');
+  await dropPadded(limits.pictureFileBytes + 1);
+  await sam.text('That file is over 100 MB, too large for a photo.').waitFor();
   for (const [bytes, sentence] of [
     [Buffer.from('%PDF-1.7\nA letter'), 'That is a PDF file, not a photo.'],
     [Buffer.from('Only some words'), 'That file is not a photo.'],

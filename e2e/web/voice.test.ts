@@ -74,11 +74,35 @@ test('a voice nudge outlasts a reload, is sent as AAC-LC in MP4 with progress, a
   expect(await axeViolations(sam.page)).toEqual([]);
 });
 
-test('a recording is kept when the limit, a ring, leaving or another tab ends it, and a blocked microphone is explained', async () => {
+test('a recording stops at 60 s and can be sent, is kept when a ring, leaving or another tab ends it, and a blocked microphone is explained', async () => {
   const stage = await openStage();
   const { sam, maya } = await samAndMaya(stage);
   await takeClock(sam);
   await sam.openThread('Maya');
+  await sam.role('switch', 'Urgent').click();
+
+  await sam.page.evaluate(() => {
+    window.AudioWorkletNode = class extends AudioWorkletNode {
+      constructor(...args) {
+        super(...args);
+        window.tap = this;
+      }
+    };
+  });
+  await sam.button('Record voice').click();
+  await sam.text(/0:(0[1-9]|[1-5]\d).? of/).waitFor();
+  // A further minute of sound comes at once, and then the clock catches up.
+  await sam.page.evaluate(() => {
+    const data = new Float32Array(tap.context.sampleRate);
+    for (let second = 0; second < 60; second++) tap.port.dispatchEvent(new MessageEvent('message', { data }));
+  });
+  await passTime(stage, sam, limits.voiceMs);
+  await sam.button('Remove recording').waitFor();
+  await sam.button('Send').click();
+  const { id, content } = await received(maya, sam, 1);
+  const file = new Input({ formats: [MP4], source: new BufferSource(await maya.engine.nudges.media(id)) });
+  expect(content.durationMs).toBe(limits.voiceMs);
+  expect(await file.computeDuration()).toBeCloseTo(60, 0);
   await sam.role('switch', 'Urgent').click();
 
   async function ringAndAcknowledge() {
@@ -97,7 +121,7 @@ test('a recording is kept when the limit, a ring, leaving or another tab ends it
     await sam.button('Use here').click();
     await first.getByText('Open in another tab').waitFor();
   }
-  for (const end of [() => passTime(stage, sam, limits.voiceMs), ringAndAcknowledge, leaveAndReturn, useAnotherTab]) {
+  for (const end of [ringAndAcknowledge, leaveAndReturn, useAnotherTab]) {
     await sam.button('Record voice').click();
     await sam.text(/0:(0[1-9]|[1-5]\d).? of/).waitFor();
     await end();

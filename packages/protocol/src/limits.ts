@@ -13,6 +13,8 @@ export const limits = {
   /** Bytes that one visible character may take on average; the longest emoji takes 35. */
   bytesPerCharacter: 40,
   envelopeCharacters: 32_768,
+  /** A file that is chosen as a photo or an avatar, before it is shrunk. */
+  pictureFileBytes: 100_000_000,
   photoEdge: 2048,
   photoBytes: 3_000_000,
   voiceMs: 60 * SECOND,

@@ -4,7 +4,6 @@ import { limits } from '@nudge/protocol';
 import sharp, { type Sharp } from 'sharp';
 import { messageOf, refused } from '../terminal/failure.ts';
 
-const MOST_FILE_BYTES = 100_000_000;
 const QUALITIES = [85, 70, 50, 30];
 
 // A photo from someone else is parsed here, so only the decoders of the formats that phones save are switched on.
@@ -26,11 +25,14 @@ const FILE_FAULTS: Record<string, string> = {
 };
 
 async function readPhotoFile(path: string): Promise<Buffer> {
-  const file = await buffer(createReadStream(path, { end: MOST_FILE_BYTES })).catch((error: NodeJS.ErrnoException) => {
-    throw refused('invalid_input', `${path} ${FILE_FAULTS[error.code ?? ''] ?? `cannot be read (${error.code})`}.`);
-  });
+  const file = await buffer(createReadStream(path, { end: limits.pictureFileBytes })).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw refused('invalid_input', `${path} ${FILE_FAULTS[error.code ?? ''] ?? `cannot be read (${error.code})`}.`);
+    },
+  );
   if (file.length === 0) throw refused('invalid_input', `${path} is empty.`);
-  if (file.length > MOST_FILE_BYTES) throw refused('too_large', `${path} is over 100 MB, too large for a photo.`);
+  if (file.length > limits.pictureFileBytes)
+    throw refused('too_large', `${path} is over 100 MB, too large for a photo.`);
   return file;
 }
 

@@ -1,8 +1,8 @@
 import { t } from '@/locale';
 import { DeviceError } from '../device-error';
+import { checkFileSize } from './file-size';
 import { decodeHeic } from './heic.web';
 
-const MOST_MEGABYTES = 100;
 const BROWSER_FORMATS = ['jpg', 'png', 'apng', 'gif', 'webp', 'avif', 'bmp'];
 
 const damaged = (): DeviceError => new DeviceError(t('That photo is damaged and cannot be opened. Try another one.'));
@@ -34,8 +34,6 @@ async function decodeOrExplain(file: Blob): Promise<ImageBitmap> {
 /** Upright pixels, going by the file's content and never by its name. */
 export async function decodeImage(file: Blob): Promise<ImageBitmap> {
   if (file.size === 0) throw new DeviceError(t('That file is empty. Choose another photo.'));
-  if (file.size > MOST_MEGABYTES * 1e6) {
-    throw new DeviceError(t('That file is over {{size}} MB, too large for a photo.', { size: MOST_MEGABYTES }));
-  }
+  checkFileSize(file.size);
   return createImageBitmap(file.slice()).catch(() => decodeOrExplain(file));
 }

@@ -8,6 +8,7 @@ import {
 } from 'expo-image-picker';
 import { t } from '@/locale';
 import { DeviceError } from '../device-error';
+import { checkFileSize } from './file-size';
 import { encodeJpeg } from './jpeg';
 import { fitPhoto, nudgePhoto, type Photo, type PhotoShape, type PhotoSource, type Rendering } from './shape';
 
@@ -46,6 +47,7 @@ export async function pickPhoto(source: PhotoSource, shape: PhotoShape = nudgePh
   const uri = assets?.[0]?.uri;
   if (!uri) return null;
   try {
+    checkFileSize(assets[0]?.fileSize ?? 0);
     return await convert(uri, shape);
   } finally {
     // The picker's copy in the app's cache still has its EXIF.
