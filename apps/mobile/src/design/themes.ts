@@ -152,3 +152,8 @@ export const themes: Record<ThemeName, Theme> = {
     iconGround: '#F6F5F2',
   },
 };
+
+/** The first theme stands in for a name that is missing or unknown. */
+export function themeNamed(name: string | null | undefined): ThemeName {
+  return name && name in themes ? (name as ThemeName) : 'sunrise';
+}

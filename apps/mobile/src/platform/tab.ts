@@ -6,3 +6,6 @@ export function useObstacle(): Obstacle | null {
 }
 
 export function takeOver(): void {}
+
+/** Where trying to open again takes more than another call. */
+export const startAfresh: (() => void) | undefined = undefined;

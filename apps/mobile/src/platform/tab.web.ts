@@ -28,6 +28,9 @@ export function takeOver(): void {
   steal?.();
 }
 
+/** A worker whose files did not arrive never asks for them again. */
+export const startAfresh = (): void => window.location.reload();
+
 /** Resolves once this tab is the pager. When another takes over, this one lets go and loads again to wait its turn. */
 export function claimTab(letGo: () => void): Promise<void> {
   // The tab that lets go may still be saving a recording.

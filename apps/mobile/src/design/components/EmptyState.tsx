@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Mood } from '../art/shapes';
+import { useCramped } from '../environment/useCramped';
 import { useLargeText } from '../environment/useLargeText';
 import type { MascotKind } from '../mascots/knock';
 import { Mascot } from '../mascots/Mascot';
@@ -19,11 +20,16 @@ interface Props {
 }
 
 export function EmptyState({ title, message, mascot = 'owl', mood, action, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  const large = useLargeText();
+  const cramped = useCramped();
   return (
-    <View style={styles.centre}>
-      <View style={[styles.halo, { backgroundColor: useTheme().colors.accentSoft }]}>
-        <Mascot kind={mascot} mood={mood} size={useLargeText() ? 72 : 132} />
-      </View>
+    <View style={[styles.centre, large && styles.tight]}>
+      {!cramped && (
+        <View style={[styles.halo, { backgroundColor: colors.accentSoft }]}>
+          <Mascot kind={mascot} mood={mood} size={large ? 72 : 132} />
+        </View>
+      )}
       <Text variant="heading" heading={2} align="center" style={styles.words}>
         {title}
       </Text>
@@ -32,7 +38,7 @@ export function EmptyState({ title, message, mascot = 'owl', mood, action, child
           {message}
         </Text>
       )}
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} style={[styles.action, large && styles.words]} />}
       {children}
     </View>
   );
@@ -51,6 +57,7 @@ export function Loading({ label }: { label: string }): ReactElement {
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
+  tight: { padding: 0 },
   halo: { padding: space.lg, marginBottom: space.md, borderRadius: radius.pill },
   words: { width: 320 },
   action: { marginTop: space.md },

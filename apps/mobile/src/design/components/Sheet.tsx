@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
   aboveFooter: { paddingBottom: space.md },
   footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },

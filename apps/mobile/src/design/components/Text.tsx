@@ -23,6 +23,8 @@ export interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
   /** Written by a user, so it takes its direction from its own letters. */
   userText?: boolean;
+  /** With `numberOfLines`, for a name: in a browser, a word wider than its line ends in an ellipsis and is not split. */
+  wholeWords?: boolean;
 }
 
 // A phone swaps left and right by itself in a right-to-left layout; a browser does not.
@@ -37,6 +39,7 @@ export function Text({
   tabular,
   heading,
   userText,
+  wholeWords,
   style,
   ...rest
 }: TextProps): ReactElement {
@@ -57,7 +60,13 @@ export function Text({
       {...(Platform.OS === 'web' && !userText && { dir: direction })}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[styles.text, align === 'center' ? styles.balanced : !userText && styles.prose, look, style]}
+      style={[
+        styles.text,
+        align === 'center' ? styles.balanced : !userText && styles.prose,
+        wholeWords && styles.wholeWords,
+        look,
+        style,
+      ]}
     />
   );
 }
@@ -69,4 +78,5 @@ const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
   balanced: wrapping('balance'),
   prose: wrapping('pretty'),
+  wholeWords: Platform.OS === 'web' ? ({ wordWrap: 'normal' } as TextStyle) : {},
 });

@@ -7,21 +7,15 @@ import { direction, t } from '@/locale';
 import type { Theme } from '../themes';
 import { radius, space } from '../tokens';
 import { useRoundedFace } from './font';
+import { paintPage } from './paint-page';
 
 const BELOW_HEADER = { top: 68 };
 
 export function Shell({ theme, children }: { theme: Theme; children: ReactNode }): ReactElement {
   // A browser swaps the font in when it arrives, so nothing waits for it.
   useRoundedFace();
-  const { colors, scheme, shadow } = theme;
-  useLayoutEffect(() => {
-    const { style } = document.documentElement;
-    style.setProperty('--canvas', colors.canvas);
-    style.setProperty('--ink', colors.ink);
-    style.setProperty('--accent', colors.accent);
-    style.colorScheme = scheme;
-    document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.canvas);
-  }, [colors, scheme]);
+  const { colors, shadow } = theme;
+  useLayoutEffect(() => paintPage(theme), [theme]);
   const toastStyle = {
     background: colors.ink,
     color: colors.canvas,

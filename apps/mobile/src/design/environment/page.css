@@ -5,6 +5,29 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
+/* Shows only if the app's bundle takes over a second to arrive. */
+#root:empty::before {
+  content: "";
+  width: 28px;
+  height: 28px;
+  margin: auto;
+  border: 4px solid color-mix(in srgb, var(--accent) 20%, transparent);
+  border-top-color: var(--accent);
+  border-radius: 50%;
+  visibility: hidden;
+  animation: waiting 0.75s linear 1s infinite;
+}
+
+@keyframes waiting {
+  from {
+    visibility: visible;
+  }
+  to {
+    visibility: visible;
+    rotate: 1turn;
+  }
+}
+
 /* Two tones, so that the ring shows on any ground. */
 :root :focus-visible {
   outline: 3px solid var(--ink);

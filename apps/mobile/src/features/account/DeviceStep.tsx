@@ -28,12 +28,9 @@ export function DeviceStep({ signIn }: { signIn: SignIn }): ReactElement {
       }
     >
       <Text>
-        {t(
-          'An account has up to {{most}} devices. Choose one to sign out, and take care: a quiet one may be the phone by your bed.',
-          {
-            most: limits.devicesPerUser,
-          },
-        )}
+        {t('An account has up to {{most}} devices. Choose with care: a quiet one may be the phone by your bed.', {
+          most: limits.devicesPerUser,
+        })}
       </Text>
       <ChoiceGroup
         label={t('Device to sign out')}

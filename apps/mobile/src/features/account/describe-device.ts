@@ -11,9 +11,9 @@ export function describeDevice(
   return {
     label: device.name,
     icon: icons[device.platform] ?? 'phone',
-    description: t('Last seen {{age}}, added {{added}}', {
-      age: formatAge(Date.parse(device.lastSeenAt), now),
-      added: formatAge(Date.parse(device.addedAt), now),
-    }),
+    description: [
+      t('Last seen {{age}}', { age: formatAge(Date.parse(device.lastSeenAt), now) }),
+      t('Added {{age}}', { age: formatAge(Date.parse(device.addedAt), now) }),
+    ].join('\n'),
   };
 }

@@ -43,7 +43,7 @@ export const ContactTile = memo(function ContactTile({
         favourite={isFavourite}
         emergency={isEmergency}
       />
-      <Text userText variant="action" align="center" numberOfLines={2} style={styles.name}>
+      <Text userText variant="action" align="center" numberOfLines={2} wholeWords style={styles.name}>
         {displayName}
       </Text>
       {missed && (

@@ -20,14 +20,18 @@ export function IncomingRequestCard({ request, now }: { request: IncomingRequest
     else if (engine.getState().link === 'offline') toast(t('{{name}} joins your circle once you are online', { name }));
     else toast(t('You accepted {{name}}', { name }));
   }, toastError);
+  const title = (
+    <Text userText align="start" variant="action">
+      {name}
+    </Text>
+  );
   return (
     <Card>
+      {large && title}
       <View style={styles.person}>
         {!large && <PersonAvatar person={request} />}
         <View style={styles.words}>
-          <Text userText align="start" variant="action">
-            {name}
-          </Text>
+          {!large && title}
           <Text variant="label" color="inkMuted">
             {isolate(formatPagerId(request.pagerId))}
           </Text>

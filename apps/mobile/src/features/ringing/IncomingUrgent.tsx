@@ -6,11 +6,13 @@ import {
   Button,
   Icon,
   type IconName,
+  keepToasts,
   radius,
   space,
   stickerLabel,
   Text,
   useAnnouncement,
+  useHeadline,
   useLargeText,
   useTheme,
 } from '@/design';
@@ -62,6 +64,7 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
   const attachment = attachmentOf(ring);
   const wordy = (ring.text?.length ?? 0) >= WORDY_FROM;
   const large = useLargeText();
+  const headline = useHeadline(sender ? sender.displayName : '');
   const touched = useRef(false);
   useKnockHaptics();
   useAnnouncement(`${title}. ${body}`);
@@ -116,12 +119,14 @@ export function IncomingUrgent({ ring }: { ring: Ring }): ReactElement {
         <View style={styles.sender}>
           {sender && !large && <PersonAvatar person={sender} />}
           <Text
-            variant="display"
+            {...keepToasts('hidden')}
+            variant={headline}
             heading={1}
             userText
             color="onUrgent"
             align="center"
             numberOfLines={2}
+            wholeWords
             style={styles.shrink}
           >
             {sender ? sender.displayName : title}

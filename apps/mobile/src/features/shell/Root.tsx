@@ -1,12 +1,12 @@
 import type { Engine } from '@nudge/client';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
-import { type ThemeName, ThemeProvider, themes } from '@/design';
+import { type ThemeName, ThemeProvider, themeNamed } from '@/design';
 import { EngineProvider, getEngine, usePreference } from '@/engine';
 import { reportError } from '@/platform/errors';
-import { useObstacle } from '@/platform/tab';
+import { startAfresh, useObstacle } from '@/platform/tab';
 import { Frame } from './Frame';
-import { CannotOpenScreen, ObstacleScreen } from './obstacles';
+import { CannotOpenScreen, ObstacleScreen, OpeningScreen } from './obstacles';
 
 void preventAutoHideAsync();
 // The store opens while React draws. `Root` reports a failure.
@@ -41,7 +41,7 @@ function useAccountTheme(engine: Engine | undefined): ThemeName {
     if (engine) update();
     return engine?.subscribe(update);
   }, [engine, remember]);
-  return remembered && remembered in themes ? (remembered as ThemeName) : 'sunrise';
+  return themeNamed(remembered);
 }
 
 export function Root(): ReactElement {
@@ -56,7 +56,8 @@ export function Root(): ReactElement {
   return (
     <ThemeProvider theme={useAccountTheme(engine)}>
       {obstacle && <ObstacleScreen obstacle={obstacle} />}
-      {opening === 'failed' && <CannotOpenScreen onRetry={retry} />}
+      {!obstacle && !settled && <OpeningScreen />}
+      {opening === 'failed' && <CannotOpenScreen onRetry={startAfresh ?? retry} />}
       {engine && (
         <EngineProvider value={engine}>
           <Frame />

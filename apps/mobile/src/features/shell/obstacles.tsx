@@ -1,6 +1,9 @@
+import { SECOND } from '@nudge/protocol';
 import { type ReactElement, useState } from 'react';
-import { Button, Confirm, EmptyState, Screen, toastError } from '@/design';
+import { Platform } from 'react-native';
+import { Button, Confirm, EmptyState, Loading, Screen, toastError } from '@/design';
 import { useAction, useEngine } from '@/engine';
+import { useLasting } from '@/features/sos';
 import { t } from '@/locale';
 import { type Obstacle, takeOver } from '@/platform/tab';
 
@@ -17,11 +20,19 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
         <EmptyState
           mood="sorry"
           title={t('This address needs HTTPS')}
-          message={t(
-            'A browser keeps keys and nudges only for an address that starts with https://, or for localhost. Ask the server’s host for its HTTPS address.',
-          )}
+          message={t('Ask the server’s host for its https:// address. Without one, a browser cannot keep your keys.')}
         />
       )}
+    </Screen>
+  );
+}
+
+/** Empty for the first second, so that an ordinary start does not flicker. */
+export function OpeningScreen(): ReactElement | null {
+  if (!useLasting(true, SECOND)) return null;
+  return (
+    <Screen title={t('Urgent Nudge')}>
+      <Loading label={t('Opening your pager')} />
     </Screen>
   );
 }
@@ -31,8 +42,12 @@ export function CannotOpenScreen({ onRetry }: { onRetry: () => void }): ReactEle
     <Screen title={t('Urgent Nudge')}>
       <EmptyState
         mood="sorry"
-        title={t('Your pager cannot open its storage')}
-        message={t('The device may be full, or this may be a private window. Nobody can page you here until it opens.')}
+        title={t('Your pager cannot open')}
+        message={
+          Platform.OS === 'web'
+            ? t('Nobody can page you here. The device may be full or offline, or this may be a private window.')
+            : t('Nobody can page you here. The phone may be full: free some space, then try again.')
+        }
         action={{ label: t('Try again'), onPress: onRetry }}
       />
     </Screen>

@@ -2,7 +2,8 @@ import type { Contact } from '@nudge/client';
 import { countCharacters, limits } from '@nudge/protocol';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Linking, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
-import { ActionSheet, Banner, IconButton, radius, space, Text, useTheme } from '@/design';
+import { ActionSheet, Banner, IconButton, radius, space, Text, useCramped, useTheme } from '@/design';
+import { useEngineState } from '@/engine';
 import { RecordingPanel, StickerSheet } from '@/features/media';
 import { t } from '@/locale';
 import { hasCamera, type Photo, pickPhoto, watchPastedPhotos } from '@/platform/photo';
@@ -50,6 +51,10 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   const [open, setOpen] = useState<'stickers' | 'photo_sources' | 'recorder'>();
   const close = (): void => setOpen(undefined);
+  const cramped = useCramped();
+  const ringing = useEngineState(({ rings }) => rings.some(({ from }) => from?.userId === contact.userId));
+  // Until an answer is begun, what is ringing needs the room more than the tools do.
+  const folded = cramped && ringing && !urgent && text === '' && !attachment;
 
   function attachPhoto(work: Promise<Photo | null>): void {
     void attach(work.then((photo) => photo && { kind: 'photo', ...photo }));
@@ -121,7 +126,7 @@ export function Composer({ contact, active, onSend }: Props): ReactElement {
               onSubmit={send}
             />
             <Counter text={text} />
-            <View style={styles.tools}>
+            <View style={[styles.tools, folded && styles.folded]}>
               <UrgentToggle on={urgent} onChange={(on) => change({ urgent: on })} />
               <View style={styles.buttons}>
                 <IconButton icon="sticker" label={t('Stickers')} onPress={() => setOpen('stickers')} />
@@ -183,5 +188,6 @@ const styles = StyleSheet.create({
   frame: { padding: 6, borderWidth: 1.5, borderRadius: radius.sheet },
   counter: { paddingHorizontal: space.md, paddingBottom: space.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },
+  folded: { display: 'none' },
   buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

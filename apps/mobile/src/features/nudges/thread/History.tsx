@@ -2,7 +2,7 @@ import type { Contact } from '@nudge/client';
 import { MINUTE } from '@nudge/protocol';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState, Loading, useAnnouncement } from '@/design';
+import { EmptyState, Loading, space, useAnnouncement } from '@/design';
 import { useNow } from '@/engine';
 import { t } from '@/locale';
 import { previewOf } from '@/platform/notice-text';
@@ -69,4 +69,4 @@ export function History({ thread, contact, name, list }: Props): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1, padding: space.md } });

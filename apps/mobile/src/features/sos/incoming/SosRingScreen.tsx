@@ -11,6 +11,7 @@ import {
   Text,
   ThemeScope,
   useAnnouncement,
+  useHeadline,
   useLargeText,
   useTheme,
 } from '@/design';
@@ -29,6 +30,7 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
   const title = ring.from
     ? incomingHeadline({ phase: 'active', from: ring.from, missedCheckIn })
     : t('Someone needs help');
+  const headline = useHeadline(ring.from?.displayName ?? '');
   useAnnouncement(title);
   const acknowledge = useAction(async () => {
     router.navigate(`/sos/${ring.id}`);
@@ -62,7 +64,7 @@ export function SosRingScreen({ ring }: { ring: Ring }): ReactElement {
           <PersonAvatar person={ring.from} size={132} />
         </View>
       )}
-      <Text {...keepToasts('hidden')} variant="display" color="onSos" align="center" heading={1}>
+      <Text {...keepToasts('hidden')} variant={headline} color="onSos" align="center" heading={1}>
         {title}
       </Text>
       <SosMessage message={ring.text} centred />
