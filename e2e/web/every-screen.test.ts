@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { axeViolations, openStage, phrase } from './harness/index.ts';
 import { expectState, received } from './harness/thread.ts';
 import { takeTour } from './tour/index.ts';
-import { brokenWords, keepsMoving, overflowing, untranslated } from './tour/inspect.ts';
+import { brokenWords, isWhollyShown, keepsMoving, overflowing, untranslated } from './tour/inspect.ts';
 
 const timeout = 10 * MINUTE;
 
@@ -53,16 +53,33 @@ test('right to left, every screen is mirrored and translated, and under reduced 
   expect(faults).toEqual([]);
 });
 
+const LARGE_TEXT = { viewport: { width: 320, height: 568 }, textScale: 2 };
+
+async function largeTextFaults({ visitor: { page }, main, typed }) {
+  expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe('32px');
+  // It scrolls there, and fails if anything else would get the touch.
+  await main.hover({ trial: true });
+  return [...(await overflowing(page)), ...(await brokenWords(page, typed))];
+}
+
 test('with 200% text on a 320 px phone nothing overflows, no word breaks, and the main action is in reach', {
   timeout,
 }, async () => {
-  const options = { viewport: { width: 320, height: 568 }, textScale: 2 };
-  const faults = await faultsOnTour(options, async ({ visitor: { page }, main, typed }) => {
-    expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe('32px');
-    // It scrolls there, and fails if anything else would get the touch.
-    await main.hover({ trial: true });
-    return [...(await overflowing(page)), ...(await brokenWords(page, typed))];
+  const faults = await faultsOnTour(LARGE_TEXT, async (pose) => {
+    const hidden = pose.name === 'urgent-in-thread' && !(await isWhollyShown(pose.visitor.text('Call me when')));
+    return [...(await largeTextFaults(pose)), ...(hidden ? ['what rings is out of view'] : [])];
   });
+  expect(faults).toEqual([]);
+});
+
+test('the rare and passing states pass axe, are translated, and fit with 200% text on a 320 px phone', {
+  timeout,
+}, async () => {
+  const faults = await faultsOnTour({ ...LARGE_TEXT, detour: 'short', locale: 'ar-XB' }, async (pose) => [
+    ...(await largeTextFaults(pose)),
+    ...(await axeViolations(pose.visitor.page)),
+    ...(await untranslated(pose.visitor.page, pose.typed)),
+  ]);
   expect(faults).toEqual([]);
 });
 

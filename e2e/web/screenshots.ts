@@ -47,9 +47,9 @@ async function saveContactSheets(set: string, files: string[]): Promise<void> {
   }
 }
 
-async function photograph(view: string): Promise<void> {
+async function photograph(view: string, options: TourOptions): Promise<void> {
   const sets = new Map<string, string[]>();
-  await takeTour({ reducedMotion: 'reduce', ...views[view] }, async ({ name, theme, visitor: { page }, isLive }) => {
+  await takeTour({ reducedMotion: 'reduce', ...options }, async ({ name, theme, visitor: { page }, isLive }) => {
     const set = `${view}-${theme}`;
     const files = sets.get(set) ?? [];
     if (files.length === 0) await rm(join(OUTPUT, set), { recursive: true, force: true });
@@ -75,7 +75,10 @@ if (asked.some((view) => !(view in views))) {
 await mkdir(DOCS, { recursive: true });
 const stopPostgres = await startPostgres();
 try {
-  for (const view of asked.length > 0 ? asked : Object.keys(views)) await photograph(view);
+  for (const view of asked.length > 0 ? asked : Object.keys(views)) {
+    await photograph(view, { ...views[view] });
+    await photograph(`${view}-rare`, { ...views[view], detour: 'whole' });
+  }
 } finally {
   await stopPostgres();
 }

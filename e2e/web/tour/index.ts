@@ -5,6 +5,7 @@ import { Stage, type VisitOptions } from '../harness/stage.ts';
 import { startTileServer } from '../harness/tiles.ts';
 import { firstRun, obstacles, settings } from './account.ts';
 import { circle, contactMenu } from './circle.ts';
+import { detour, PLAIN_HOST } from './detour.ts';
 import { gatherFamily } from './family.ts';
 import { ringing, thread } from './nudges.ts';
 import { checkIn, incomingSos, ownSos } from './sos.ts';
@@ -14,6 +15,8 @@ import { troubles } from './troubles.ts';
 export type { Pose, Tour } from './tour.ts';
 
 export interface TourOptions extends VisitOptions {
+  /** Poses the rare and passing states in place of the usual ones. */
+  detour?: 'short' | 'whole';
   themes?: readonly Theme[];
   /** The browser's text size, where 1 is its default. */
   textScale?: number;
@@ -44,19 +47,22 @@ async function walk(tour: Tour, fill: TourOptions['fill']): Promise<void> {
 
 /** Poses every screen and important state, through a real server and real engines, and calls `look` at each. */
 export async function takeTour(options: TourOptions, look: Look): Promise<void> {
-  const { themes = ['sunrise'], textScale = 1, databaseUrl, fill, ...visit } = options;
+  const { detour: length, themes = ['sunrise'], textScale = 1, databaseUrl, fill, ...visit } = options;
   const tiles = await startTileServer();
   const stage = await Stage.open({
     databaseUrl,
     allowedOrigins: [tiles.origin],
     env: { NUDGE_MAP_TILES_URL: `${tiles.origin}/{z}/{x}/{y}.svg`, NUDGE_MAP_ATTRIBUTION: MAP_CREDIT },
-    browserArgs: [`--blink-settings=defaultFontSize=${16 * textScale}`],
+    browserArgs: [
+      `--blink-settings=defaultFontSize=${16 * textScale}`,
+      `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`,
+    ],
   });
   try {
-    const sam = await stage.visit(visit);
+    const sam = await stage.visit({ path: length ? '/icons/favicon.png' : '/', ...visit });
     const tour = new Tour(stage, sam, themes, look);
     tour.typed(MAP_CREDIT);
-    await walk(tour, fill);
+    await (length ? detour(tour, length) : walk(tour, fill));
   } catch (error) {
     await stage.visitors[0]?.page.screenshot({ path: STOPPED_AT });
     throw error;

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 /** Whether the page still asks for frames, or runs an endless animation, after two seconds' worth of frames. */
 export function keepsMoving(page: Page): Promise<boolean> {
@@ -16,6 +16,19 @@ export function keepsMoving(page: Page): Promise<boolean> {
     window.requestAnimationFrame = real;
     return stillFrames < 3;
   });
+}
+
+/** Whether none of it is scrolled away or cut off. */
+export function isWhollyShown(target: Locator): Promise<boolean> {
+  return target.evaluate(
+    (element) =>
+      new Promise<boolean>((resolve) => {
+        new IntersectionObserver(([entry], observer) => {
+          observer.disconnect();
+          resolve((entry?.intersectionRatio ?? 0) > 0.99);
+        }).observe(element);
+      }),
+  );
 }
 
 /** Words and controls that stick out of the window's sides or of their own button, and anything that scrolls sideways. */

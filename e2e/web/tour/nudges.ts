@@ -79,6 +79,7 @@ export async function ringing(tour: Tour, phone: Counterpart, { Maya, Dad }: Fam
   await Dad.nudge(phone, tour.typed('Call me when you see this'), { urgent: true });
   await sam.button('Open in app').click();
   await sam.testId('incoming-urgent').waitFor({ state: 'detached' });
+  await sam.testId('thread').getByText(phrase('Call me when')).waitFor();
   await tour.pose('urgent-in-thread', sam.button('Acknowledge'));
   await tour.press('Acknowledge');
   await sam.button('Acknowledge').waitFor({ state: 'detached' });
