@@ -11,8 +11,8 @@ async function accept({ world }, outcome) {
 }
 
 /** Runs seeds until one fails, as a longer run would: not every seed happens to do what the sabotage spoils. */
-async function search(sabotage) {
-  for (let seed = 1; seed <= 5; seed++) await simulate({ seed, steps: 400, sabotage });
+async function search(sabotage, seeds = [1, 2, 3, 4, 5]) {
+  for (const seed of seeds) await simulate({ seed, steps: 400, sabotage });
 }
 
 test('the simulation catches a server that takes a repeated send for a new one', { timeout }, async () => {
@@ -25,7 +25,8 @@ test('the simulation catches a server that takes a repeated send for a new one',
 
 test('the simulation catches a server that does not check consent', { timeout }, async () => {
   const sabotage = (scene) => accept(scene, "'not_connected'");
-  await expect(search(sabotage)).rejects.toThrow(/a nudge was let through without consent/);
+  // Seed 5 meets it soonest.
+  await expect(search(sabotage, [5, 1, 2, 3, 4])).rejects.toThrow(/a nudge was let through without consent/);
 });
 
 test('the simulation catches a server that does not escalate', { timeout }, async () => {

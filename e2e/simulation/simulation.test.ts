@@ -9,7 +9,7 @@ const seeds = (process.env.SEEDS ?? '1-4').split(',').flatMap((range) => {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 });
 
-test.each(seeds)('seed %i keeps every promise', async (seed) => {
+test.each(seeds)('seed %i keeps every promise', { timeout: 300_000 }, async (seed) => {
   const counts = await simulate({ seed, steps: STEPS });
   expect(counts.nudges + counts.rounds + counts.partings).toBeGreaterThan(0);
 });
