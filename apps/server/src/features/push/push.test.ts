@@ -137,11 +137,18 @@ test('a push that a shutdown cut short is sent at the next start, and two nodes 
   await server.restart();
   const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock, env: fcm.env });
   onTestFinished(() => other.close());
-  await Promise.all([server.drain(), other.drain()]);
+  // A drain does not wait for what the other node takes after its own, so the table says when both are done.
+  async function bothSend(left) {
+    await Promise.all([server.drain(), other.drain()]);
+    await expect.poll(() => server.sql('select failures from pushes')).toEqual(left);
+  }
+  await bothSend([]);
+
   fcm.answer(phone.token, ...Array(12).fill({ status: 503, headers: { 'retry-after': '5' } }));
   for (let count = 0; count < 12; count++) ids.push(await sam.nudge(maya));
-  await Promise.all([server.drain(), other.drain()]);
-  await Promise.all([server.advance(5 * SECOND), other.drain()]);
+  await bothSend(Array(12).fill({ failures: 1 }));
+  server.clock.advance(5 * SECOND);
+  await bothSend([]);
   expect(
     arrivedAt(phone)
       .map(({ id }) => id)
