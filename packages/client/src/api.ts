@@ -169,8 +169,11 @@ export interface Engine {
   now(): number;
   /** Stays connected from now on: socket, polling, retries, location. Without it the engine works only when called. */
   connect(): void;
-  /** Catches up and tries all of the outbox now. Resolves to whether the server was reached. */
-  sync(): Promise<boolean>;
+  /**
+   * Catches up and tries all of the outbox now. Resolves to whether the server was reached. With `isPressing` it does
+   * not wait for normal nudges, their uploads, or downloads, which go on alongside.
+   */
+  sync(options?: { isPressing?: boolean }): Promise<boolean>;
   /**
    * Makes a queued change, tries to send it, and says what became of it alone, whatever else is in the outbox.
    * `closedId` is the nudge or SOS that it acknowledges, cancels or ends.

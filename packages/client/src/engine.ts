@@ -18,6 +18,7 @@ import { sosApi } from './features/sos/api.ts';
 import { sosHandlers } from './features/sos/jobs.ts';
 import { SosRunner } from './features/sos/runner.ts';
 import { callHandlers } from './outbox/calls.ts';
+import { LANES, PRESSING_LANES } from './outbox/jobs.ts';
 import { Outbox } from './outbox/outbox.ts';
 import { submit } from './outbox/submission.ts';
 import type { EngineOptions, Ports } from './ports.ts';
@@ -139,7 +140,8 @@ export async function openEngine(ports: Ports, options: EngineOptions): Promise<
       });
       catchUpOnServer();
     },
-    async sync() {
+    async sync(options) {
+      const lanes = options?.isPressing ? PRESSING_LANES : LANES;
       await cache.refresh();
       const revoking = sendRevocations();
       if (!session.identity) return revoking.then(() => false);
@@ -153,9 +155,9 @@ export async function openEngine(ports: Ports, options: EngineOptions): Promise<
             return false;
           },
         ),
-        outbox.flush(),
+        outbox.flush(lanes),
       ]);
-      await outbox.settled();
+      await outbox.settled(lanes);
       return wasReached;
     },
     submit: (change, closedId) => submit(cache, outbox, change, closedId),

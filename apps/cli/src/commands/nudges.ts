@@ -104,11 +104,14 @@ export function addNudgeCommands(program: Command, output: Output): void {
     .argument('<id>', ID_HELP)
     .addHelpText('after', examples('nudge ack 9f2c41d0', 'nudge ack 9f2c'))
     .action((id: string) =>
-      withDevice(async (device) => {
-        const nudge = await findNudge(device.engine, id);
-        if (nudge.direction === 'sent') throw refused('invalid_input', 'Only its recipient can acknowledge a nudge.');
-        await close(device, nudge, 'acknowledged');
-      }),
+      withDevice(
+        async (device) => {
+          const nudge = await findNudge(device.engine, id);
+          if (nudge.direction === 'sent') throw refused('invalid_input', 'Only its recipient can acknowledge a nudge.');
+          await close(device, nudge, 'acknowledged');
+        },
+        { isPressing: true },
+      ),
     );
 
   program
@@ -123,7 +126,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
           if (nudge.direction === 'received') throw refused('invalid_input', 'Only its sender can cancel a nudge.');
           await close(device, nudge, 'cancelled');
         },
-        { withdrawUnsent: (engine) => cancelIfQueued(engine, id) },
+        { isPressing: true, withdrawUnsent: (engine) => cancelIfQueued(engine, id) },
       ),
     );
 

@@ -80,7 +80,7 @@ async function send(device: Device, output: Output, who: string, draft: Draft, o
   const contact = findContact(engine, who);
   warnIfQuiet(contact, urgent);
   const id = await engine.nudges.send(contact.userId, draft, { urgent });
-  if (online) await engine.sync();
+  if (online) await engine.sync({ isPressing: urgent });
   if (wait !== undefined) await waitForAcknowledgement(engine, id, wait);
 
   const nudge = await currentNudge(engine, id);
@@ -120,6 +120,6 @@ export function addSendCommand(program: Command, output: Output): void {
     )
     .action(async (who: string, words: string[], options: SendOptions) => {
       const draft = await draftOf(words, options);
-      await withDevice((device) => send(device, output, who, draft, options));
+      await withDevice((device) => send(device, output, who, draft, options), { isPressing: options.urgent });
     });
 }

@@ -45,7 +45,7 @@ async function watch(engine: Engine, output: Output): Promise<void> {
   });
 
   engine.connect();
-  const online = await engine.sync();
+  const online = await engine.sync({ isPressing: true });
   const me = requireSignIn(engine);
   await output.show({ type: 'ready', ...personJson(me), online }, `Watching as ${nameAndId(me)}. Ctrl-C stops.`);
   const backlog = await backlogOf(engine, output);

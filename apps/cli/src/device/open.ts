@@ -49,14 +49,27 @@ export function requireSignIn(engine: Engine): Me {
 }
 
 /** Work that an earlier command left in the outbox may be refused now, and an SOS must not pass unnoticed. */
-async function catchUp(engine: Engine): Promise<boolean> {
+async function catchUp(engine: Engine, isPressing: boolean): Promise<boolean> {
   const stopListening = engine.onHappening((happening) => {
     if (happening.type === 'nudge.failed' || happening.type === 'refused') note(showHappening(engine, happening).lines);
   });
-  const reached = await engine.sync();
-  await engine.idle();
+  const reached = await engine.sync({ isPressing });
+  if (!isPressing) await engine.idle();
   stopListening();
   return reached;
+}
+
+/** Normal nudges of earlier commands are still leaving while `work` runs. */
+async function besideOutbox({ engine, online }: Device, work: () => Promise<void>): Promise<void> {
+  const stopListening = engine.onHappening((happening) => {
+    if (happening.type === 'nudge.failed' && !happening.nudge.urgent) note(showHappening(engine, happening).lines);
+  });
+  try {
+    await work();
+  } finally {
+    if (online && engine.getState().outboxCount > 0) await engine.idle();
+    stopListening();
+  }
 }
 
 function mentionSos(engine: Engine): void {
@@ -75,6 +88,8 @@ export interface Device {
 
 interface DeviceOptions {
   aboutSos?: boolean;
+  /** It rings, silences or has a deadline, so it does not wait for normal nudges and media. */
+  isPressing?: boolean;
   /** Takes back what has not left yet. Catching up would send it, and it would ring. */
   withdrawUnsent?(engine: Engine): Promise<void>;
 }
@@ -82,14 +97,15 @@ interface DeviceOptions {
 /** Runs `work` on the signed-in device, after catching up and sending what waits in the outbox. */
 export function withDevice(
   work: (device: Device) => Promise<void>,
-  { aboutSos, withdrawUnsent }: DeviceOptions = {},
+  { aboutSos = false, isPressing = aboutSos, withdrawUnsent }: DeviceOptions = {},
 ): Promise<void> {
   return withEngine(async (engine) => {
     await withdrawUnsent?.(engine);
-    const online = engine.getState().session !== 'signed_out' && (await catchUp(engine));
+    const online = engine.getState().session !== 'signed_out' && (await catchUp(engine, isPressing));
     const me = requireSignIn(engine);
     if (!aboutSos) mentionSos(engine);
-    await work({ engine, me, online });
+    const device = { engine, me, online };
+    await (isPressing ? besideOutbox(device, () => work(device)) : work(device));
   });
 }
 

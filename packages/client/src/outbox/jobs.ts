@@ -59,6 +59,9 @@ export const LANES = [
 ] as const;
 export type Lane = (typeof LANES)[number];
 
+/** The rest can take minutes: normal nudges, and media that nobody is waiting for. */
+export const PRESSING_LANES = LANES.filter((lane) => !['nudges', 'uploads', 'downloads'].includes(lane));
+
 export function laneOf(job: Job): Lane {
   switch (job.type) {
     case 'call':

@@ -66,16 +66,16 @@ export class Outbox {
     this.pump();
   }
 
-  /** Tries everything once, and resolves when no lane can move. */
-  flush(): Promise<void> {
+  /** Tries everything once, and resolves when none of `lanes` can move. */
+  flush(lanes: readonly Lane[]): Promise<void> {
     this.#started = true;
     this.retryNow();
-    return this.settled();
+    return this.settled(lanes);
   }
 
-  async settled(): Promise<void> {
+  async settled(lanes: readonly Lane[] = LANES): Promise<void> {
     for (;;) {
-      const running = LANES.flatMap((lane) => this.#lanes[lane].running ?? []);
+      const running = lanes.flatMap((lane) => this.#lanes[lane].running ?? []);
       if (running.length === 0) return;
       await Promise.all(running);
     }
