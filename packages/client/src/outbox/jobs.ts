@@ -100,10 +100,14 @@ export interface Handler<J extends Job> {
 
 export type Handlers<Type extends Job['type'] = Job['type']> = { [T in Type]: Handler<JobOf<T>> };
 
-export function enqueue({ docs }: Change, job: Job): void {
-  docs.lastTurn += 1;
-  docs.outbox = { ...docs.outbox, [docs.lastTurn]: job };
+export function enqueueAll({ docs }: Change, jobs: readonly Job[]): void {
+  if (jobs.length === 0) return;
+  const outbox = { ...docs.outbox };
+  for (const job of jobs) outbox[++docs.lastTurn] = job;
+  docs.outbox = outbox;
 }
+
+export const enqueue = (change: Change, job: Job): void => enqueueAll(change, [job]);
 
 export function dequeue({ docs }: Change, matches: (job: Job) => boolean): void {
   docs.outbox = without(docs.outbox, matches);

@@ -70,7 +70,7 @@ export function nudgesApi(core: Core, media: Media, viewer: () => NudgeViewer): 
         ...unsent,
       };
       saveNudge(change, nudge);
-      enqueueSending(change, nudge);
+      enqueueSending(change, [nudge]);
     });
     return id;
   }

@@ -10,7 +10,7 @@ import {
 import type { Cache, Change } from '../../cache/cache.ts';
 import { isUnseen } from '../../cache/nudge-table.ts';
 import type { StoredNudge } from '../../cache/records.ts';
-import { dequeue, enqueue } from '../../outbox/jobs.ts';
+import { dequeue, enqueue, enqueueAll } from '../../outbox/jobs.ts';
 import { stopRing } from '../ringing/rings.ts';
 import { allows } from './machine.ts';
 
@@ -66,8 +66,11 @@ export async function recordInSlices(cache: Cache, nudgeIds: readonly string[], 
   }
 }
 
-export function enqueueSending(change: Change, nudge: StoredNudge): void {
-  enqueue(change, { type: mediaIdOf(nudge) ? 'upload' : 'nudge', nudgeId: nudge.id, urgent: nudge.urgent });
+export function enqueueSending(change: Change, nudges: readonly StoredNudge[]): void {
+  enqueueAll(
+    change,
+    nudges.map((nudge) => ({ type: mediaIdOf(nudge) ? 'upload' : 'nudge', nudgeId: nudge.id, urgent: nudge.urgent })),
+  );
 }
 
 export function stopSending(change: Change, nudgeId: string): void {

@@ -135,8 +135,8 @@ function addNudge(change: Change, nudge: StoredNudge | null): void {
 /** Submits again, under the same ids, what the server no longer has. Without an open nudge it would drop the answer. */
 export async function reconcileNudges({ change, isRewound }: PageContext, listed: ReadonlySet<string>): Promise<void> {
   if (!isRewound) return;
-  for (const nudge of await change.nudges.outstanding()) {
-    if (!listed.has(nudge.id) && isSendable(nudge) && nudge.content.kind !== 'unreadable')
-      enqueueSending(change, nudge);
-  }
+  const unlisted = (await change.nudges.outstanding()).filter(
+    (nudge) => !listed.has(nudge.id) && isSendable(nudge) && nudge.content.kind !== 'unreadable',
+  );
+  enqueueSending(change, unlisted);
 }

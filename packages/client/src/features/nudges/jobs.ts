@@ -3,7 +3,7 @@ import type { Change } from '../../cache/cache.ts';
 import { type Documents, without } from '../../cache/documents.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import type { Core } from '../../core.ts';
-import { enqueue, type Handlers, type Lane, laneOf, type Outcome } from '../../outbox/jobs.ts';
+import { enqueue, type Handlers, type JobOf, type Lane, laneOf, type Outcome } from '../../outbox/jobs.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
 import type { Media } from '../media/media.ts';
 import { hasArrived, mediaIdOf, saveNudge } from './changes.ts';
@@ -11,6 +11,8 @@ import { applyStatus } from './events.ts';
 import { allows, isSendable } from './machine.ts';
 
 const MOST_SEALINGS = 3;
+/** Nudges that share a commit: one more for every so many that wait, and for no longer than this. */
+const SLICE = { oneMorePer: 50, longestMs: 250 };
 
 async function fail({ nudgeId }: { nudgeId: string }, error: ErrorBody, change: Change): Promise<void> {
   const nudge = await change.nudges.find(nudgeId);
@@ -32,8 +34,15 @@ function receiptsInLane({ outbox }: Documents, lane: Lane): CallInput<'send_rece
   return { turns, receipts };
 }
 
+function followersInSlice({ outbox }: Documents): [turn: string, job: JobOf<'nudge'>][] {
+  const lane = Object.entries(outbox).filter(
+    (entry): entry is [string, JobOf<'nudge'>] => laneOf(entry[1]) === 'nudges',
+  );
+  return lane.slice(1, 1 + Math.floor(lane.length / SLICE.oneMorePer));
+}
+
 export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upload' | 'cancel' | 'receipts'> {
-  const { cache, link, session } = core;
+  const { cache, link, ports, session } = core;
 
   async function sendable(nudgeId: string): Promise<StoredNudge | null> {
     const nudge = await cache.nudge(nudgeId);
@@ -80,8 +89,33 @@ export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upl
     }
   }
 
+  /** A commit takes time in proportion to the outbox, so a long one is sent in slices, still one by one and in order. */
+  async function sendSlice(headId: string): Promise<Outcome> {
+    const followers = followersInSlice(cache.docs);
+    const endsAt = ports.clock.monotonicTime() + SLICE.longestMs;
+    const outcomes = [await send(headId, MOST_SEALINGS)];
+    const turns = new Set<string>();
+    for (const [turn, { nudgeId }] of followers) {
+      if (ports.clock.monotonicTime() >= endsAt) break;
+      try {
+        outcomes.push(await send(nudgeId, MOST_SEALINGS));
+        turns.add(turn);
+      } catch {
+        // It is next at the head of the lane, where a failure is dealt with.
+        break;
+      }
+    }
+    return async (change) => {
+      change.docs.outbox = without(change.docs.outbox, (_, turn) => turns.has(turn));
+      for (const outcome of outcomes) await outcome?.(change);
+    };
+  }
+
   return {
-    nudge: { run: ({ nudgeId }) => send(nudgeId, MOST_SEALINGS), refused: fail },
+    nudge: {
+      run: ({ nudgeId, urgent }) => (urgent ? send(nudgeId, MOST_SEALINGS) : sendSlice(nudgeId)),
+      refused: fail,
+    },
     upload: {
       async run({ nudgeId, urgent }) {
         const nudge = await sendable(nudgeId);
