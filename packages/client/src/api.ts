@@ -175,7 +175,7 @@ export interface Engine {
    */
   sync(options?: { isPressing?: boolean }): Promise<boolean>;
   /**
-   * Makes a queued change, tries to send it, and says what became of it alone, whatever else is in the outbox.
+   * Makes a queued change other than a send, tries to send it, and says what became of it alone, whatever else is in the outbox.
    * `closedId` is the nudge or SOS that it acknowledges, cancels or ends.
    */
   submit(change: () => Promise<unknown>, closedId?: string): Promise<Submission>;

@@ -60,7 +60,7 @@ export function addNudgeCommands(program: Command, output: Output): void {
     const change = goal === 'acknowledged' ? engine.nudges.acknowledge : engine.nudges.cancel;
     const isLocal = nudge.state === 'failed';
     await (isLocal ? change(nudge.id) : submit(device, () => change(nudge.id), { closedId: nudge.id }));
-    if (device.online) await engine.sync();
+    if (device.online) await engine.sync({ isPressing: true });
     const now = (await engine.nudges.get(nudge.id)) ?? { ...nudge, state: goal, failure: null };
     if (now.state !== goal) throw refused('conflict', `That nudge is already ${now.state}.`);
     await output.print(nudgeJson(engine, now), nudgeLine(engine, now));

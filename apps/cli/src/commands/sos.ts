@@ -97,8 +97,9 @@ function addSenderCommands(sos: Command, output: Output): void {
         if (!yes) await countDown(interruption);
         await engine.sos.start(message || me.sosPreset || DEFAULT_SOS_MESSAGE);
         await waitForServer(engine, interruption);
-        await engine.sync();
+        const online = await engine.sync({ isPressing: true });
         await printOwnSos(engine, output);
+        await flushReceipts({ engine, me, online });
       });
     });
 

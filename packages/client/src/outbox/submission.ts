@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@nudge/protocol';
 import type { Submission } from '../api.ts';
 import type { Cache } from '../cache/cache.ts';
-import type { Job } from './jobs.ts';
+import { type Job, PRESSING_LANES } from './jobs.ts';
 import type { Outbox } from './outbox.ts';
 
 /** Asking for one of these again queues nothing new, so the earlier job speaks for the repeat. */
@@ -38,7 +38,7 @@ export async function submit(
     await change();
     isChanging = false;
     outbox.start();
-    await outbox.settled();
+    await outbox.settled(PRESSING_LANES);
     await cache.refresh();
     return { refusal, isQueued: [...turns].some((turn) => turn in cache.docs.outbox) };
   } finally {
