@@ -175,8 +175,8 @@ export interface Engine {
    */
   sync(options?: { isPressing?: boolean }): Promise<boolean>;
   /**
-   * Makes a queued change other than a send, tries to send it, and says what became of it alone, whatever else is in the outbox.
-   * `closedId` is the nudge or SOS that it acknowledges, cancels or ends.
+   * Makes a queued change other than a new nudge, tries to send it, and says what became of it alone, whatever else is
+   * in the outbox. `closedId` is the nudge or SOS that it acknowledges, cancels or ends.
    */
   submit(change: () => Promise<unknown>, closedId?: string): Promise<Submission>;
   /** The app came to the front, or `canAlert` may have become true. */

@@ -1,7 +1,8 @@
 import type { Engine, Happening, NudgeView } from '@nudge/client';
 import { reportPrinted } from '../device/submit.ts';
 import { showHappening } from '../show/happenings.ts';
-import type { Output } from '../terminal/output.ts';
+import { messageOf } from '../terminal/failure.ts';
+import { note, type Output } from '../terminal/output.ts';
 
 /** Enough to tell a repeat from news, without growing for as long as a watch runs. */
 const REMEMBERED_NUDGES = 10_000;
@@ -29,7 +30,8 @@ export class Printer {
       for (const happening of pending.splice(0, count)) await this.print(happening, shown);
     } finally {
       if (shown.length > 0) this.output.bell();
-      await reportPrinted(this.engine, shown);
+      // A full disk must not end the watch: an SOS can still come in.
+      await reportPrinted(this.engine, shown).catch((error) => note(`warning: ${messageOf(error)}`));
     }
   }
 
