@@ -74,10 +74,13 @@ async function registerAddress(engine: Engine, registering: Promise<ServiceWorke
   const registration = await registering;
   const key = server?.push.webPushKey;
   const local = localAddress(me);
+  const isSameDevice = (): boolean => engine.getState().me?.deviceId === me.deviceId;
+  const existing = await registration?.pushManager?.getSubscription();
+  if (!isSameDevice()) return;
   // A push service that cannot be reached may take a long time to say so.
-  if (!(await registration?.pushManager?.getSubscription())) await engine.account.updateDevice({ push: local });
+  if (!existing) await engine.account.updateDevice({ push: local });
   const address = registration && key ? await subscribe(registration, key) : null;
-  if (engine.getState().me?.deviceId !== me.deviceId) return;
+  if (!isSameDevice()) return;
   subscribed = address !== null;
   announceChange();
   await engine.account.updateDevice({ push: address ?? local });
