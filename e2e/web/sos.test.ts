@@ -70,6 +70,21 @@ test('a link only opens the hold, and the keyboard gets a countdown that can be 
   await ada.page.keyboard.press('Escape');
   await ada.testId('sos-countdown').waitFor({ state: 'hidden' });
 
+  // Escape counts from the instant that the countdown is in the page.
+  await ada.page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[data-testid="sos-countdown"]')) return;
+      observer.disconnect();
+      for (const type of ['keydown', 'keyup'])
+        document.body.dispatchEvent(new KeyboardEvent(type, { key: 'Escape', bubbles: true }));
+      window.hasEscaped = true;
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await ada.button('SOS').press('Enter');
+  await ada.page.waitForFunction(() => window.hasEscaped);
+  await ada.testId('sos-countdown').waitFor({ state: 'hidden' });
+  expect(await stage.server.sql('select from sos_events')).toEqual([]);
+
   await ada.button(phrase('SOS message')).click();
   await ada.field('What your people read').fill('Door code 4711');
   await ada.button('Save').click();

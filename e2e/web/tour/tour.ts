@@ -81,7 +81,7 @@ export class Tour {
   /** Closes a sheet or a layer. */
   async escape(): Promise<void> {
     await this.sam.page.keyboard.press('Escape');
-    await this.sam.page.getByRole('dialog').waitFor({ state: 'detached' });
+    await this.sam.page.locator('[aria-modal]').waitFor({ state: 'detached' });
   }
 
   async #wear(theme: Theme): Promise<void> {

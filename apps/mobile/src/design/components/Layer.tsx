@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useEscape } from '../environment/useEscape';
 
 interface Props {
   label: string;
@@ -11,6 +12,8 @@ interface Props {
 
 /** Covers the window and holds the focus for as long as it is mounted. The newest layer is on top. */
 export function Layer({ label, onRequestClose, children }: Props): ReactElement {
+  const requestClose = (): void => onRequestClose?.();
+  useEscape(requestClose);
   useLayoutEffect(() => {
     // An open keyboard would hide the layer's main button.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -31,7 +34,7 @@ export function Layer({ label, onRequestClose, children }: Props): ReactElement 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={() => onRequestClose?.()}
+      onRequestClose={Platform.OS === 'web' ? undefined : requestClose}
     >
       {/* Takes the first focus, so that someone who was typing does not press a button with their next space. */}
       {Platform.OS === 'web' && <View tabIndex={-1} />}
