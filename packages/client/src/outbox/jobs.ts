@@ -109,7 +109,7 @@ export function enqueueAll({ docs }: Change, jobs: readonly Job[]): void {
 
 export const enqueue = (change: Change, job: Job): void => enqueueAll(change, [job]);
 
-export function dequeue({ docs }: Change, matches: (job: Job) => boolean): void {
+export function dequeue({ docs }: Change, matches: (job: Job, turn: string) => boolean): void {
   docs.outbox = without(docs.outbox, matches);
 }
 

@@ -1,10 +1,9 @@
 import { isPagerError, type PagerError, timings } from '@nudge/protocol';
 import type { Change } from '../cache/cache.ts';
-import { without } from '../cache/documents.ts';
 import type { Core } from '../core.ts';
 import { isTemporary } from '../sync/http.ts';
 import { Alarm, Listeners } from '../tasks.ts';
-import { type Handler, type Handlers, type Job, LANES, type Lane, laneOf, type Outcome } from './jobs.ts';
+import { dequeue, type Handler, type Handlers, type Job, LANES, type Lane, laneOf, type Outcome } from './jobs.ts';
 
 /** A lane does not start a job while one of these is in the middle of its own. */
 const YIELDS_TO: Partial<Record<Lane, Lane[]>> = {
@@ -134,7 +133,7 @@ export class Outbox {
       });
       if (tasks.closed) return;
       await cache.writeOrHold(async (change) => {
-        change.docs.outbox = without(change.docs.outbox, (_, key) => key === turn);
+        dequeue(change, (_, key) => key === turn);
         await outcome?.(change);
         for (const entry of change.journal) if (entry.type === 'refused') entry.turn = turn;
       });

@@ -1,9 +1,9 @@
 import { type CallInput, type CallOutput, type ErrorBody, isPagerError, limits, PagerError } from '@nudge/protocol';
 import type { Change } from '../../cache/cache.ts';
-import { type Documents, without } from '../../cache/documents.ts';
+import type { Documents } from '../../cache/documents.ts';
 import type { StoredNudge } from '../../cache/records.ts';
 import type { Core } from '../../core.ts';
-import { enqueue, type Handlers, type JobOf, type Lane, laneOf, type Outcome } from '../../outbox/jobs.ts';
+import { dequeue, enqueue, type Handlers, type JobOf, type Lane, laneOf, type Outcome } from '../../outbox/jobs.ts';
 import { contactOf, ownDevices } from '../circle/circle.ts';
 import type { Media } from '../media/media.ts';
 import { hasArrived, mediaIdOf, saveNudge } from './changes.ts';
@@ -106,7 +106,7 @@ export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upl
       }
     }
     return async (change) => {
-      change.docs.outbox = without(change.docs.outbox, (_, turn) => turns.has(turn));
+      dequeue(change, (_, turn) => turns.has(turn));
       for (const outcome of outcomes) await outcome?.(change);
     };
   }
@@ -138,9 +138,7 @@ export function nudgeHandlers(core: Core, media: Media): Handlers<'nudge' | 'upl
       async run(head) {
         const { turns, receipts } = receiptsInLane(cache.docs, laneOf(head));
         await link.call('send_receipts', { receipts });
-        return ({ docs }) => {
-          docs.outbox = without(docs.outbox, (_, turn) => turns.has(turn));
-        };
+        return (change) => dequeue(change, (_, turn) => turns.has(turn));
       },
     },
   };
